@@ -1,0 +1,5 @@
+import type { Directions } from '../services/Directions';
+
+export function createOnDeviceDirections(): Directions {
+  return {};
+}

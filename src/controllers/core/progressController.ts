@@ -1,0 +1,47 @@
+import { createStore } from 'zustand/vanilla';
+import { HOUR_MS } from '../../lib/time/durations';
+import type { Walk } from '../../lib/walk/walk';
+import type { Database } from '../../services/Database';
+import type { Clock } from '../../services/device';
+import {
+  listWalksEndedSince,
+  readLastWalkEndMs,
+} from '../../storage/walkRepository';
+import { readWallet, type Wallet } from '../../storage/walletRepository';
+
+export const RECENT_WALK_WINDOW_MS = 72 * HOUR_MS;
+
+export interface ProgressState {
+  wallet: Wallet;
+  /** Completed walks within RECENT_WALK_WINDOW_MS of the last reload. */
+  recentWalks: Walk[];
+  lastWalkAt: number | null;
+}
+
+interface Dependencies {
+  clock: Clock;
+  database: Database;
+}
+
+/** Publishes what the walker has earned. Whoever writes walks or rays calls `reload`. */
+export async function createProgressController({
+  clock,
+  database,
+}: Dependencies) {
+  async function readProgress(): Promise<ProgressState> {
+    const sinceMs = clock.getNowMs() - RECENT_WALK_WINDOW_MS;
+    return {
+      wallet: await readWallet(database),
+      recentWalks: await listWalksEndedSince(database, sinceMs),
+      lastWalkAt: await readLastWalkEndMs(database),
+    };
+  }
+
+  const initialProgress = await readProgress();
+  const store = createStore(() => initialProgress);
+  return { store, reload: async () => store.setState(await readProgress()) };
+}
+
+export type ProgressController = Awaited<
+  ReturnType<typeof createProgressController>
+>;

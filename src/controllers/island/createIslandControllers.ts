@@ -1,0 +1,3 @@
+export async function createIslandControllers(_dependencies: object) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export async function createMapControllers(_dependencies: object) {
+  return {};
+}

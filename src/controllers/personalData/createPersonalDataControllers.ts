@@ -1,0 +1,3 @@
+export async function createPersonalDataControllers(_dependencies: object) {
+  return {};
+}

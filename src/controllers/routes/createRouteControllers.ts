@@ -1,0 +1,3 @@
+export async function createRouteControllers(_dependencies: object) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export async function createSearchControllers(_dependencies: object) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export async function createTileControllers(_dependencies: object) {
+  return {};
+}

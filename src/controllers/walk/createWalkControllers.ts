@@ -1,0 +1,3 @@
+export async function createWalkControllers(_dependencies: object) {
+  return {};
+}

@@ -1,0 +1,5 @@
+/** A Web Mercator tile at zoom 15. */
+export interface TileAddress {
+  x: number;
+  y: number;
+}

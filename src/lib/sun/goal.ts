@@ -1,0 +1,3 @@
+export const GOALS = ['sun', 'shade'] as const;
+
+export type Goal = (typeof GOALS)[number];
