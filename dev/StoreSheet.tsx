@@ -1,0 +1,3 @@
+export function StoreSheet(_props: { billing: object }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { MapRenderer } from '../../src/services/MapRenderer';
+
+export const FakeMapRenderer: MapRenderer = () => null;
