@@ -27,3 +27,14 @@ export function createCityFromElements(
   );
   return { name, center, elements };
 }
+
+export interface CityFiles {
+  directoryName: string;
+  /** The text of `osm.json`, an Overpass `out geom` response. */
+  osmJson: string;
+}
+
+export function parseCityFiles({ directoryName, osmJson }: CityFiles): City {
+  const name = directoryName[0].toUpperCase() + directoryName.slice(1);
+  return createCityFromElements(name, JSON.parse(osmJson).elements);
+}

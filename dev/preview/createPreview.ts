@@ -1,9 +1,9 @@
 import initSqlJs from 'sql.js';
 import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
-import directoryCity from 'virtual:city';
+import cityFiles from 'virtual:city';
 import { createStore } from 'zustand/vanilla';
 import { SECOND_MS } from '../../src/lib/time/durations';
-import type { City } from '../city/city';
+import { parseCityFiles, type City } from '../city/city';
 import {
   createFakeServices,
   type FakeServices,
@@ -48,7 +48,7 @@ function startClock({ clock }: FakeServices): void {
  * arranged from scratch and discarded on reload; without, it is saved in the browser.
  */
 export async function createPreview(scenarioNames: string[]) {
-  const city = directoryCity ?? generateLocalCity();
+  const city = cityFiles ? parseCityFiles(cityFiles) : generateLocalCity();
   const hasScenario = scenarioNames.length > 0;
   const session = hasScenario ? null : await readSavedSession(city.name);
   const sqlJs = await initSqlJs({ locateFile: () => sqlWasmUrl });

@@ -1,4 +1,4 @@
 declare module 'virtual:city' {
-  const city: import('../city/city').City | null;
-  export default city;
+  const cityFiles: import('../city/city').CityFiles | null;
+  export default cityFiles;
 }
