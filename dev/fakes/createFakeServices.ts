@@ -65,7 +65,7 @@ export function createFakeServices({ city, database, MapRenderer }: Options) {
     clock: environment.clock,
     connectivity: environment.network,
     directions: createOnDeviceDirections(),
-    fileSharer: createFakeFileSharer(environment),
+    fileSharer: createFakeFileSharer(),
     geocoder: createFakeGeocoder(environment),
     keyValueStore: createFakeKeyValueStore(),
     locationProvider: createFakeLocationProvider(environment),
