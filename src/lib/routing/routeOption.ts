@@ -31,15 +31,28 @@ export interface RouteSegment {
   inSun: boolean;
 }
 
-/** A scored route. Route options live in memory only. */
-export interface RouteOption {
-  id: string;
+/** A stretch of a route, in metres from its start. */
+export interface DistanceRange {
+  startM: number;
+  endM: number;
+}
+
+/** An unscored route, as `Directions` returns it. */
+export interface RoutePath {
   geometry: LatLon[];
-  durationS: number;
   distanceM: number;
+  steps: RouteStep[];
+  /** Tunnels and covered ways, which are shade at any time. */
+  coveredRanges?: DistanceRange[];
+}
+
+/** A scored route. Route options live in memory only. */
+export interface RouteOption extends RoutePath {
+  /** Equal for equal geometries, and unchanged by rescoring. */
+  id: string;
+  durationS: number;
   sunFraction: number;
   segments: RouteSegment[];
-  steps: RouteStep[];
   /** The street that best tells this route from the others. */
   viaName: string | null;
   computedAt: number;

@@ -1,0 +1,282 @@
+import { createStore } from 'zustand/vanilla';
+import type { LatLon } from '../../lib/geo/coordinates';
+import type { Place } from '../../lib/geo/place';
+import { rankRoutes } from '../../lib/routing/ranking';
+import type { RouteOption } from '../../lib/routing/routeOption';
+import { findMostSimilarRoute } from '../../lib/routing/routeOverlap';
+import { MINUTE_MS } from '../../lib/time/durations';
+import type { Clock } from '../../services/device';
+import type { DeviceStatusController } from '../core/deviceStatusController';
+import type { GoalController } from '../core/goalController';
+import {
+  isLocationGranted,
+  type LocationController,
+} from '../core/locationController';
+import type { Lifetime } from '../lifetime';
+import type { RouteFinder, RouteSearchResult } from './routeFinder';
+import {
+  getFailureKind,
+  getSelectedRoute,
+  IDLE_STATE,
+  normalizeDepartureOffset,
+  type RoutePlannerState,
+} from './routePlannerState';
+
+const SEARCH_INTERVAL_MS = 5 * MINUTE_MS;
+
+interface Dependencies {
+  clock: Clock;
+  deviceStatus: DeviceStatusController;
+  goalSwitch: GoalController;
+  lifetime: Lifetime;
+  location: LocationController;
+  routeFinder: RouteFinder;
+}
+
+/** An end of the trip. A pin takes the name of its street once the tiles are loaded. */
+type Endpoint = Place & { isPin?: boolean };
+
+/** The last successful search, which a failure falls back to. */
+interface Plan {
+  destination: Place;
+  origin: LatLon;
+  result: RouteSearchResult;
+  selectedRouteId: string;
+}
+
+function labelEndpoint(endpoint: Endpoint, result: RouteSearchResult): Place {
+  const name = endpoint.isPin && result.findStreetName(endpoint.position);
+  return name ? { name, position: endpoint.position } : endpoint;
+}
+
+export function createRoutePlanner({
+  clock,
+  deviceStatus,
+  goalSwitch,
+  lifetime,
+  location,
+  routeFinder,
+}: Dependencies) {
+  const store = createStore<RoutePlannerState>(() => IDLE_STATE);
+  let plan: Plan | null = null;
+  let request: AbortController | null = null;
+  let searchedAt = 0;
+
+  function getDepartureAt(): number {
+    return clock.getNowMs() + store.getState().departureOffsetMin * MINUTE_MS;
+  }
+
+  function getOrigin(): LatLon | null {
+    const { fix } = location.store.getState();
+    return store.getState().start?.position ?? (fix && [fix.lat, fix.lon]);
+  }
+
+  function rankByGoal(routes: RouteOption[]): RouteOption[] {
+    return rankRoutes(routes, goalSwitch.store.getState().goal);
+  }
+
+  function cancelRequest(): void {
+    request?.abort();
+    request = null;
+  }
+
+  /** Returns the state of the last plan, scored for the current departure time. */
+  function getPlanState(): Partial<RoutePlannerState> {
+    if (plan === null) {
+      return {};
+    }
+    const { destination, origin, result, selectedRouteId } = plan;
+    const routes = rankByGoal(result.rescore(getDepartureAt()));
+    return { destination, origin, routes, selectedRouteId };
+  }
+
+  function rescoreRoutes(): void {
+    if (store.getState().routes.length > 0) {
+      store.setState(getPlanState());
+    }
+  }
+
+  function selectRoute(selectedRouteId: string): void {
+    const { routes } = store.getState();
+    if (plan && routes.some(route => route.id === selectedRouteId)) {
+      plan = { ...plan, selectedRouteId };
+      store.setState({ selectedRouteId });
+    }
+  }
+
+  /** `keepsTopRank` moves a selection of the top card to the new top card. */
+  function showResult(
+    destination: Place,
+    origin: LatLon,
+    result: RouteSearchResult,
+    keepsTopRank: boolean,
+  ): void {
+    const state = store.getState();
+    const previous = getSelectedRoute(state);
+    const routes = rankByGoal(result.routes);
+    const selected =
+      previous === null || (keepsTopRank && previous === state.routes[0])
+        ? routes[0]
+        : findMostSimilarRoute(routes, previous);
+    plan = {
+      destination: labelEndpoint(destination, result),
+      origin,
+      result,
+      selectedRouteId: selected.id,
+    };
+    store.setState({
+      ...getPlanState(),
+      start: state.start && labelEndpoint(state.start, result),
+      status: 'ready',
+      failure: null,
+    });
+  }
+
+  /** A refresh shows no progress and keeps the selected route. */
+  async function search(destination: Place, isRefresh = false): Promise<void> {
+    cancelRequest();
+    const origin = getOrigin();
+    if (origin === null) {
+      const isGranted = isLocationGranted(location.store.getState().access);
+      store.setState({
+        status: isGranted ? 'locating' : 'needsStart',
+        failure: null,
+      });
+      return;
+    }
+    request = new AbortController();
+    const { signal } = request;
+    searchedAt = clock.getNowMs();
+    if (!isRefresh) {
+      store.setState({ status: 'loading', progress: 0, failure: null });
+    }
+    try {
+      const result = await routeFinder.searchRoutes({
+        origin,
+        destination: destination.position,
+        departureAt: getDepartureAt(),
+        signal,
+        onProgress: progress => !signal.aborted && store.setState({ progress }),
+      });
+      if (!signal.aborted) {
+        showResult(destination, origin, result, !isRefresh);
+      }
+    } catch (error) {
+      if (!signal.aborted) {
+        const failure = { kind: getFailureKind(error), destination };
+        store.setState({ ...getPlanState(), status: 'failed', failure });
+      }
+    }
+  }
+
+  /** Searches the trip on screen again, if there is one. */
+  async function searchAgain(): Promise<void> {
+    const { destination } = store.getState();
+    if (destination !== null) {
+      await search(destination);
+    }
+  }
+
+  function planTo(destination: Endpoint): Promise<void> {
+    store.setState({
+      destination,
+      origin: null,
+      routes: [],
+      selectedRouteId: null,
+    });
+    return search(destination);
+  }
+
+  async function setStart(start: Endpoint | null): Promise<void> {
+    const { destination, failure } = store.getState();
+    const requested = failure?.destination ?? destination;
+    store.setState({ start });
+    if (requested !== null) {
+      await planTo(requested);
+    }
+  }
+
+  async function retry(): Promise<void> {
+    const { destination, failure } = store.getState();
+    if (failure !== null) {
+      await (failure.destination === destination
+        ? search(destination)
+        : planTo(failure.destination));
+    }
+  }
+
+  function previewDepartureOffset(offsetMin: number): void {
+    const departureOffsetMin = normalizeDepartureOffset(offsetMin);
+    if (departureOffsetMin !== store.getState().departureOffsetMin) {
+      store.setState({ departureOffsetMin });
+      rescoreRoutes();
+    }
+  }
+
+  function closePlan(start: Place | null): void {
+    cancelRequest();
+    plan = null;
+    store.setState({ ...IDLE_STATE, start });
+  }
+
+  function refreshPlan(): void {
+    const { destination, status } = store.getState();
+    rescoreRoutes();
+    const isDue = Math.abs(clock.getNowMs() - searchedAt) >= SEARCH_INTERVAL_MS;
+    if (destination !== null && status === 'ready' && isDue) {
+      search(destination, true);
+    }
+  }
+
+  deviceStatus.store.subscribe((device, previous) => {
+    if (!device.isForeground) {
+      return;
+    }
+    if (device.minuteMs !== previous.minuteMs || !previous.isForeground) {
+      refreshPlan();
+    }
+    const isReconnected = device.isOnline && !previous.isOnline;
+    if (isReconnected && store.getState().failure?.kind === 'connection') {
+      retry();
+    }
+  });
+  location.store.subscribe(() => {
+    const { status } = store.getState();
+    if (status === 'locating' || status === 'needsStart') {
+      searchAgain();
+    }
+  });
+  goalSwitch.store.subscribe(() => {
+    const routes = rankByGoal(store.getState().routes);
+    if (plan && routes.length > 0) {
+      plan = { ...plan, selectedRouteId: routes[0].id };
+      store.setState({ routes, selectedRouteId: routes[0].id });
+    }
+  });
+  lifetime.addCleanup(cancelRequest);
+
+  return {
+    store,
+    planTo: (destination: Place) => planTo(destination),
+    /** `defaultName` stands until the nearest street is known, or if there is none. */
+    dropPin: (position: LatLon, defaultName: string) =>
+      planTo({ name: defaultName, position, isPin: true }),
+    /** Null returns to the live fix. */
+    setStart: (start: Place | null) => setStart(start),
+    dropStartPin: (position: LatLon, defaultName: string) =>
+      setStart({ name: defaultName, position, isPin: true }),
+    selectRoute,
+    /** Rescores the routes without a search, while the slider is dragged. */
+    previewDepartureOffset,
+    commitDepartureOffset(offsetMin: number): Promise<void> {
+      previewDepartureOffset(offsetMin);
+      return searchAgain();
+    },
+    retry,
+    /** Closes the plan and keeps the picked start. */
+    clear: () => closePlan(store.getState().start),
+    reset: () => closePlan(null),
+  };
+}
+
+export type RoutePlanner = ReturnType<typeof createRoutePlanner>;

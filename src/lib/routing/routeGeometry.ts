@@ -1,0 +1,84 @@
+import type { LatLon } from '../geo/coordinates';
+import { createProjection } from '../geo/projection';
+import {
+  findNearestPoint,
+  getCumulativeLengthsM,
+  getPointAtLength,
+} from './polyline';
+import {
+  WALKING_SPEED_MPS,
+  type DistanceRange,
+  type RouteOption,
+} from './routeOption';
+
+/** Vertices closer than this along a route count as one. */
+export const VERTEX_TOLERANCE_M = 0.05;
+
+export interface RouteMatch {
+  /** The point of the route that is nearest to the position. */
+  position: LatLon;
+  distanceAlongM: number;
+  /** Distance from the position to the route. */
+  offsetM: number;
+}
+
+export interface ExposureRange extends DistanceRange {
+  inSun: boolean;
+}
+
+/** Projects `geometry` once, for repeated queries by distance or position. */
+export function measureGeometry(geometry: readonly LatLon[]) {
+  const projection = createProjection(geometry[0]);
+  const points = geometry.map(projection.toPlanar);
+  const vertexDistancesM = getCumulativeLengthsM(points);
+
+  /** `distanceM` is clamped to the geometry. */
+  function getPositionAt(distanceM: number): LatLon {
+    return projection.toLatLon(
+      getPointAtLength(points, vertexDistancesM, distanceM),
+    );
+  }
+
+  return {
+    vertexDistancesM,
+    distanceM: vertexDistancesM[vertexDistancesM.length - 1],
+    getPositionAt,
+    matchPosition(position: LatLon): RouteMatch {
+      const nearest = findNearestPoint(points, projection.toPlanar(position));
+      return {
+        position: projection.toLatLon(nearest.point),
+        distanceAlongM:
+          vertexDistancesM[nearest.segmentIndex] + nearest.alongSegmentM,
+        offsetM: nearest.distanceM,
+      };
+    },
+    /** Returns the line between two distances. It has at least two positions. */
+    slice(startM: number, endM: number): LatLon[] {
+      const innerPositions = geometry.filter(
+        (_position, index) =>
+          vertexDistancesM[index] > startM + VERTEX_TOLERANCE_M &&
+          vertexDistancesM[index] < endM - VERTEX_TOLERANCE_M,
+      );
+      return [getPositionAt(startM), ...innerPositions, getPositionAt(endM)];
+    },
+  };
+}
+
+export type MeasuredGeometry = ReturnType<typeof measureGeometry>;
+
+export function getWalkingDurationS(distanceM: number): number {
+  return Math.round(distanceM / WALKING_SPEED_MPS);
+}
+
+/** Returns the route's segments in metres from its start. */
+export function getExposureRanges({
+  geometry,
+  segments,
+}: Pick<RouteOption, 'geometry' | 'segments'>): ExposureRange[] {
+  const { vertexDistancesM } = measureGeometry(geometry);
+  return segments.map(({ fromIdx, toIdx, inSun }) => ({
+    startM: vertexDistancesM[fromIdx],
+    endM: vertexDistancesM[toIdx],
+    inSun,
+  }));
+}
