@@ -1,6 +1,7 @@
 import type { Goal } from '../sun/goal';
 import type { LocalDate } from '../time/localDate';
 import type { WeatherCondition } from '../weather/weatherSnapshot';
+import type { LocationFix } from './locationFix';
 
 export type WalkStatus = 'active' | 'completed' | 'discarded';
 
@@ -23,4 +24,23 @@ export interface Walk {
   weatherCondition: WeatherCondition | null;
   cloudCoverPct: number | null;
   status: WalkStatus;
+}
+
+export type WalkTotals = Pick<
+  Walk,
+  'distanceM' | 'sunSeconds' | 'shadeSeconds'
+>;
+
+export const EMPTY_TOTALS: WalkTotals = {
+  distanceM: 0,
+  sunSeconds: 0,
+  shadeSeconds: 0,
+};
+
+/** A raw fix, and what the walk made of it. */
+export interface TrackPoint extends LocationFix {
+  /** Null where no building data covers the point. */
+  inSun: boolean | null;
+  /** Whether the interval that ends at this point counts toward the totals. */
+  isQualified: boolean;
 }

@@ -28,9 +28,17 @@ export const WALK_TABLES = [
     lon REAL NOT NULL,
     accuracyM REAL NOT NULL,
     speedMps REAL,
-    inSun INTEGER
+    inSun INTEGER,
+    isQualified INTEGER NOT NULL DEFAULT 1
   )`,
   'CREATE INDEX trackPointsByWalk ON trackPoints (walkId)',
+  `CREATE TABLE activeWalkRoutes (
+    walkId TEXT PRIMARY KEY REFERENCES walks (id) ON DELETE CASCADE,
+    routeJson TEXT NOT NULL
+  )`,
+  `CREATE TABLE unreadSummaries (
+    walkId TEXT PRIMARY KEY REFERENCES walks (id) ON DELETE CASCADE
+  )`,
   `CREATE TABLE wallet (
     id INTEGER PRIMARY KEY CHECK (id = 1),
     rays INTEGER NOT NULL CHECK (rays >= 0),
