@@ -57,9 +57,9 @@ export function createSpeedGate() {
   return {
     /** Records `fix` and returns whether the interval that it ends was walked. */
     checkFix(fix: LocationFix): boolean {
-      const windowStart = history.findLast(
-        old => fix.t - old.t >= getWindowMs(old, fix),
-      );
+      const windowStart = history
+        .filter(old => fix.t - old.t >= getWindowMs(old, fix))
+        .at(-1);
       const speedMps = Math.max(
         fix.speedMps ?? 0,
         getWindowSpeedMps(windowStart ?? history[0] ?? fix, fix),
