@@ -56,3 +56,25 @@ export function getBoundingBox(positions: readonly LatLon[]): BoundingBox {
 export function roundPositionForPrivacy([lat, lon]: LatLon): LatLon {
   return [Number(lat.toFixed(2)), Number(lon.toFixed(2))];
 }
+
+export function doBoxesOverlap(a: BoundingBox, b: BoundingBox): boolean {
+  return (
+    a.west <= b.east &&
+    a.east >= b.west &&
+    a.south <= b.north &&
+    a.north >= b.south
+  );
+}
+
+export function isBoxInside(inner: BoundingBox, outer: BoundingBox): boolean {
+  return (
+    inner.west >= outer.west &&
+    inner.east <= outer.east &&
+    inner.south >= outer.south &&
+    inner.north <= outer.north
+  );
+}
+
+export function getBoxCenter(box: BoundingBox): LatLon {
+  return [(box.south + box.north) / 2, (box.west + box.east) / 2];
+}

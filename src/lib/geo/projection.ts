@@ -1,4 +1,9 @@
-import { toRadians, type LatLon } from './coordinates';
+import {
+  getBoxCenter,
+  toRadians,
+  type BoundingBox,
+  type LatLon,
+} from './coordinates';
 
 /** Metres east and north of a projection's origin. */
 export type PlanarPoint = readonly [x: number, y: number];
@@ -27,5 +32,17 @@ export function createProjection([originLat, originLon]: LatLon): Projection {
       originLat + point[1] / METERS_PER_DEGREE,
       originLon + point[0] / metersPerLonDegree,
     ],
+  };
+}
+
+/** Returns `box` grown by `marginM` on every side. */
+export function padBox(box: BoundingBox, marginM: number): BoundingBox {
+  const latMargin = marginM / METERS_PER_DEGREE;
+  const lonMargin = marginM / getMetersPerLonDegree(getBoxCenter(box)[0]);
+  return {
+    south: box.south - latMargin,
+    west: box.west - lonMargin,
+    north: box.north + latMargin,
+    east: box.east + lonMargin,
   };
 }
