@@ -1,5 +1,8 @@
 import type { LatLon } from '../lib/geo/coordinates';
-import type { Place } from '../lib/geo/place';
+import type { PlaceMatch } from '../lib/search/placeMatch';
+
+/** The most matches that one search returns. */
+export const MAX_MATCH_COUNT = 10;
 
 export interface PlaceQuery {
   text: string;
@@ -10,5 +13,5 @@ export interface PlaceQuery {
 
 export interface Geocoder {
   /** Resolves to an empty list when nothing matches, and rejects on failure. */
-  searchPlaces(query: PlaceQuery, signal: AbortSignal): Promise<Place[]>;
+  searchPlaces(query: PlaceQuery, signal: AbortSignal): Promise<PlaceMatch[]>;
 }
