@@ -1,6 +1,35 @@
 import type { MapRenderer } from '../../../src/services/MapRenderer';
 import type { City } from '../../city/city';
+import { createBaseMapFeatures } from './baseMapFeatures';
+import './map.css';
+import { BaseMap, MarkerView, Overlay } from './MapLibreChildren';
+import { useMapLibreMap } from './useMapLibreMap';
 
-export function createMapLibreRenderer(_city: City): MapRenderer {
-  return () => null;
+/** Creates the preview's renderer, which draws its base map from `city`. */
+export function createMapLibreRenderer(city: City): MapRenderer {
+  const features = createBaseMapFeatures(city.elements);
+
+  return function MapLibreRenderer(props) {
+    const { colorScheme, overlays, markers, attributionInset } = props;
+    const { containerRef, map } = useMapLibreMap(props);
+    return (
+      <div className="map">
+        <div ref={containerRef} className="map-canvas" />
+        <small className="map-attribution" style={{ bottom: attributionInset }}>
+          © OpenStreetMap · MapLibre
+        </small>
+        {map && (
+          <>
+            <BaseMap map={map} features={features} colorScheme={colorScheme} />
+            {overlays.map(overlay => (
+              <Overlay key={overlay.id} map={map} overlay={overlay} />
+            ))}
+            {markers.map(marker => (
+              <MarkerView key={marker.id} map={map} marker={marker} />
+            ))}
+          </>
+        )}
+      </div>
+    );
+  };
 }

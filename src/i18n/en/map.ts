@@ -1,1 +1,8 @@
-export const map = {} as const;
+export const map = {
+  search: 'Where to?',
+  markers: {
+    start: 'Start point',
+    destination: 'Destination',
+    position: 'Your position',
+  },
+} as const;

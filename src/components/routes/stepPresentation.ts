@@ -1,0 +1,37 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ArrowUpLeft from 'lucide-react-native/icons/arrow-up-left';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import CornerUpLeft from 'lucide-react-native/icons/corner-up-left';
+import CornerUpRight from 'lucide-react-native/icons/corner-up-right';
+import Footprints from 'lucide-react-native/icons/footprints';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { i18n } from '../../i18n/i18n';
+import type { Maneuver, RouteStep } from '../../lib/routing/routeOption';
+
+export const MANEUVER_ICONS: Record<Maneuver, LucideIcon> = {
+  depart: Footprints,
+  straight: ArrowUp,
+  slightLeft: ArrowUpLeft,
+  slightRight: ArrowUpRight,
+  left: CornerUpLeft,
+  right: CornerUpRight,
+  cross: ArrowLeftRight,
+  arrive: MapPin,
+};
+
+/** Returns, for example, "Turn right onto Mill Lane". */
+export function formatStepInstruction({
+  maneuver,
+  streetName,
+}: RouteStep): string {
+  return streetName === null
+    ? i18n.t(`routes.steps.unnamed.${maneuver}`)
+    : i18n.t(`routes.steps.named.${maneuver}`, { streetName });
+}
+
+/** Returns, for example, "Keep to the left side", or null on a way without sides. */
+export function formatStepSide({ side }: RouteStep): string | null {
+  return side && i18n.t(`routes.steps.side.${side}`);
+}
