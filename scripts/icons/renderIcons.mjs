@@ -1,3 +1,4 @@
+/* eslint-env node, es2022 */
 // Renders every icon and launch image from appIcon.svg. Run from the repository root:
 //   CHROMIUM_PATH=$(command -v chromium) node scripts/icons/renderIcons.mjs
 import { chromium } from '@playwright/test';
@@ -54,7 +55,12 @@ async function renderImage(path, image, scale) {
   await page.setViewportSize({ width: size * scale, height: size * scale });
   await page.setContent(`
     <body style="margin: 0; background: ${background}">
-      <svg display="block" viewBox="${[-extent / 2, -extent / 2, extent, extent]}">
+      <svg display="block" viewBox="${[
+        -extent / 2,
+        -extent / 2,
+        extent,
+        extent,
+      ]}">
         ${definitions}<use href="#${elementId}"/>
       </svg>
     </body>`);
@@ -72,5 +78,5 @@ for (const scale of [2, 3]) {
   const path = `${IOS_ASSETS}/LaunchLogo.imageset/LaunchLogo@${scale}x.png`;
   await renderImage(path, LAUNCH_LOGO, scale);
 }
-await renderImage('src/assets/images/launchLogo.png', LAUNCH_LOGO, 3);
+await renderImage('src/components/launch/launchLogo.png', LAUNCH_LOGO, 3);
 await browser.close();
