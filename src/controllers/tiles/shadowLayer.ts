@@ -1,7 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { getBoxCenter, type BoundingBox } from '../../lib/geo/coordinates';
 import { getDrawingArea, type DrawingArea } from '../../lib/sun/drawingArea';
-import { getNextSunriseMs } from '../../lib/sun/nextSunrise';
 import { getRoofPolygons } from '../../lib/sun/roofs';
 import {
   getShadowPolygons,
@@ -32,8 +31,7 @@ export interface ShadowLayerState {
   /** Overlapping polygons, to be drawn in one flat tone under opaque roofs. */
   shadows: PolygonCollection;
   roofs: PolygonCollection;
-  /** Null by day, and in a polar night. */
-  nextSunriseMs: number | null;
+  isNight: boolean;
 }
 
 interface Dependencies {
@@ -56,7 +54,7 @@ const INITIAL_STATE: ShadowLayerState = {
   failure: null,
   shadows: NO_POLYGONS,
   roofs: NO_POLYGONS,
-  nextSunriseMs: null,
+  isNight: false,
 };
 
 function toCollection(features: PolygonFeature[]): PolygonCollection {
@@ -93,8 +91,7 @@ export function createShadowLayer(dependencies: Dependencies) {
     if (!viewport) {
       return;
     }
-    const center = getBoxCenter(viewport);
-    const sun = getSunPosition(center, getTimeMs());
+    const sun = getSunPosition(getBoxCenter(viewport), getTimeMs());
     const isNight = !isDaylight(sun);
     const { drawings, failure } = tiles.getSnapshot();
     const facades = drawings.flatMap(drawing => drawing.facades);
@@ -104,11 +101,14 @@ export function createShadowLayer(dependencies: Dependencies) {
       shadows: toCollection(
         area ? getShadowPolygons(facades, sun, area.box) : [],
       ),
-      nextSunriseMs: isNight ? getNextSunriseMs(center, getTimeMs()) : null,
+      isNight,
     });
   }
 
   function drawRoofs(): void {
+    if (!viewport) {
+      return;
+    }
     const roofsByTile = tiles.getSnapshot().drawings.map(({ roofs }) => roofs);
     const polygons = area ? getRoofPolygons(roofsByTile, area.box) : [];
     store.setState({ roofs: toCollection(polygons) });
@@ -154,15 +154,21 @@ export function createShadowLayer(dependencies: Dependencies) {
   }
 
   function handleTimeChange(): void {
-    updateTiles();
-    drawShadows();
+    if (viewport) {
+      updateTiles();
+      drawShadows();
+    }
   }
 
-  function setViewport(box: BoundingBox): void {
+  /** Null means that no map is on screen: work stops, and the store keeps its last state. */
+  function setViewport(box: BoundingBox | null): void {
     const previousArea = area;
     viewport = box;
-    area = getDrawingArea(box, previousArea);
-    if (!area || area !== previousArea) {
+    area = box && getDrawingArea(box, previousArea);
+    if (!box) {
+      cancelRedraw();
+      tiles.cancelLoading();
+    } else if (!area || area !== previousArea) {
       updateTiles();
       drawRoofs();
       drawShadows();
@@ -177,18 +183,15 @@ export function createShadowLayer(dependencies: Dependencies) {
   }
 
   function retry(): void {
-    if (tiles.getSnapshot().failure) {
+    if (viewport && tiles.getSnapshot().failure) {
       tiles.loadTiles();
       drawShadows();
     }
   }
 
-  /** Nothing loads again until the next setViewport. */
   function reset(): void {
-    cancelRedraw();
+    setViewport(null);
     tiles.clear();
-    viewport = null;
-    area = null;
     timeOffsetMs = 0;
     store.setState(INITIAL_STATE);
   }
@@ -204,7 +207,7 @@ export function createShadowLayer(dependencies: Dependencies) {
       retry();
     }
   });
-  lifetime.addCleanup(cancelRedraw);
+  lifetime.addCleanup(() => setViewport(null));
   return { store, setViewport, setTimeOffsetMs, retry, reset };
 }
 

@@ -80,6 +80,7 @@ export function createViewportTiles(
   /** Keeps the drawings of tiles that remain needed, and loads the others. */
   function setTiles(addresses: TileAddress[], newToleranceM: number): void {
     const isUnchanged =
+      !loading.signal.aborted &&
       newToleranceM === toleranceM &&
       addresses.length === slots.size &&
       addresses.every(address => slots.has(getTileKey(address)));
@@ -106,9 +107,12 @@ export function createViewportTiles(
     };
   }
 
-  const clear = () => setTiles([], 0);
-
   lifetime.addCleanup(tileLoader.subscribeToBuildings(prepareTile));
-  lifetime.addCleanup(clear);
-  return { setTiles, loadTiles, getSnapshot, clear };
+  return {
+    setTiles,
+    loadTiles,
+    getSnapshot,
+    cancelLoading: () => loading.abort(),
+    clear: () => setTiles([], 0),
+  };
 }
