@@ -1,11 +1,24 @@
+import type { Database } from '../../services/Database';
+import type { AppLifecycle, Clock, Connectivity } from '../../services/device';
+import type { Buildings, Streets } from '../../services/mapData';
 import { createTimeSlicer } from '../../services/timeSlicer';
-import type { ControllerServices, CoreControllers } from '../createControllers';
+import type { DeviceStatusController } from '../core/deviceStatusController';
+import type { Lifetime } from '../lifetime';
 import { createShadowLayer } from './shadowLayer';
 import { createTileLoader } from './tileLoader';
 
-export async function createTileControllers(
-  dependencies: ControllerServices & CoreControllers,
-) {
+interface Dependencies {
+  appLifecycle: AppLifecycle;
+  buildings: Buildings;
+  clock: Clock;
+  connectivity: Connectivity;
+  database: Database;
+  deviceStatus: DeviceStatusController;
+  lifetime: Lifetime;
+  streets: Streets;
+}
+
+export async function createTileControllers(dependencies: Dependencies) {
   const timeSlicer = createTimeSlicer(dependencies.appLifecycle);
   const tileLoader = createTileLoader({ ...dependencies, timeSlicer });
   const shadowLayer = createShadowLayer({
