@@ -1,10 +1,11 @@
 import { memo } from 'react';
+import type { Box } from '../../lib/art/paths';
 import { createPetDrawing } from '../../lib/art/pets/petPoses';
 import type { Mood, PetType } from '../../lib/island/pets';
-import { SvgDrawing, type ViewBox } from './SvgDrawing';
+import { SvgDrawing } from './SvgDrawing';
 
-const STANDING_VIEW_BOX: ViewBox = { x: -60, y: -111, width: 122, height: 122 };
-const SLEEPING_VIEW_BOX: ViewBox = { x: -64, y: -84, width: 122, height: 122 };
+const STANDING_VIEW_BOX: Box = { x: -60, y: -111, width: 122, height: 122 };
+const SLEEPING_VIEW_BOX: Box = { x: -64, y: -84, width: 122, height: 122 };
 
 interface Props {
   petType: PetType;
@@ -13,7 +14,7 @@ interface Props {
   size: number;
 }
 
-export const PetPortrait = memo(function PetPortrait({
+export const PetPortrait = memo(function PetPortraitView({
   petType,
   mood,
   size,

@@ -1,12 +1,6 @@
 import Svg, { G, Path } from 'react-native-svg';
 import type { Drawing, Placement } from '../../lib/art/drawing';
-
-export interface ViewBox {
-  x: number;
-  y: number;
-  width: number;
-  height: number;
-}
+import type { Box } from '../../lib/art/paths';
 
 function formatTransform({
   x = 0,
@@ -42,7 +36,7 @@ function renderShapes(drawing: Drawing) {
 
 interface Props {
   drawing: Drawing;
-  viewBox: ViewBox;
+  viewBox: Box;
   width: number;
 }
 

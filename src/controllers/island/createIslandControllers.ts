@@ -1,3 +1,7 @@
-export async function createIslandControllers(_dependencies: object) {
-  return {};
+import { createIslandController } from './islandController';
+
+export async function createIslandControllers(
+  dependencies: Parameters<typeof createIslandController>[0],
+) {
+  return { island: await createIslandController(dependencies) };
 }

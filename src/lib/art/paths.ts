@@ -4,6 +4,13 @@
  */
 export type Point = readonly [x: number, y: number];
 
+export interface Box {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
 const CIRCLE_CONTROL_RATIO = 0.5523;
 const GOLDEN_ANGLE_DEG = 137.508;
 
@@ -158,4 +165,19 @@ export function sampleArc(
     point: interpolate(before, after),
     angleDeg: (angle * 180) / Math.PI,
   };
+}
+
+/** Traces a smooth closed curve inside the polygon of `points`. */
+export function traceBlob(points: readonly Point[]): string {
+  const getMidpoint = (index: number): Point => {
+    const [from, to] = [points[index], points[(index + 1) % points.length]];
+    return [(from[0] + to[0]) / 2, (from[1] + to[1]) / 2];
+  };
+  const segments = points.flatMap((point, index) => [
+    point,
+    getMidpoint(index),
+  ]);
+  return `M${formatPoints([getMidpoint(points.length - 1)])}Q${formatPoints(
+    segments,
+  )}Z`;
 }

@@ -1,0 +1,35 @@
+import { memo } from 'react';
+import type { Box } from '../../lib/art/paths';
+import {
+  createPlantDrawing,
+  PLANT_SHADOW,
+} from '../../lib/art/plants/plantDrawing';
+import type { Stage } from '../../lib/island/plant';
+import { getSpecies, type SpeciesId } from '../../lib/island/species';
+import { SvgDrawing } from './SvgDrawing';
+
+const MATURE_VIEW_BOX: Box = { x: -52, y: -96, width: 104, height: 104 };
+const YOUNG_VIEW_BOX: Box = { x: -38, y: -64, width: 76, height: 76 };
+
+interface Props {
+  speciesId: SpeciesId;
+  stage: Stage;
+  /** The width and the height. */
+  size: number;
+}
+
+export const PlantPortrait = memo(function PlantPortraitView({
+  speciesId,
+  stage,
+  size,
+}: Props) {
+  const { model } = getSpecies(speciesId);
+  const isYoung = stage === 'seed' || stage === 'sprout';
+  return (
+    <SvgDrawing
+      drawing={[...PLANT_SHADOW, ...createPlantDrawing(model, stage)]}
+      viewBox={isYoung ? YOUNG_VIEW_BOX : MATURE_VIEW_BOX}
+      width={size}
+    />
+  );
+});

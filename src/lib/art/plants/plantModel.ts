@@ -1,0 +1,31 @@
+import type { Drawing } from '../drawing';
+
+/** How a species is drawn: rooted at (0, 0), within 48 to each side and 92 upward. */
+export interface PlantModel {
+  /** Sets the plant's size on the island relative to the others. */
+  sizeClass: 'small' | 'medium' | 'large';
+  /** 'miniature' is the grown plant at a smaller scale. */
+  sproutForm: 'leaves' | 'blades' | 'sapling' | 'miniature';
+  leafColor: string;
+  /** Colours the seed's marker and the backdrop of the portrait. */
+  accentColor: string;
+  createDrawing(isBlooming: boolean): Drawing;
+}
+
+export const LEAF_COLORS = {
+  fresh: '#4FA552',
+  deep: '#2F8654',
+  lime: '#7DB63F',
+  sage: '#6FA38A',
+};
+
+export const BARK_COLOR = '#85563C';
+export const POLLEN_COLOR = '#FFC531';
+export const IVORY_COLOR = '#FFFDF6';
+
+const SCENE_SCALES = { small: 0.52, medium: 0.58, large: 0.68 };
+
+/** Returns the scale from the plant's drawing to the island's scene units. */
+export function getSceneScale(model: PlantModel): number {
+  return SCENE_SCALES[model.sizeClass];
+}
