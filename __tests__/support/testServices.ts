@@ -4,7 +4,7 @@ import {
   createFakeServices,
   type FakeServices,
 } from '../../dev/fakes/createFakeServices';
-import { FakeMapRenderer } from '../../dev/fakes/fakeMapRenderer';
+import { createFakeMapRenderer } from '../../dev/fakes/fakeMapRenderer';
 import { createSqlJsDatabase } from '../../dev/fakes/sqlJsDatabase';
 import {
   arrangeScenarios,
@@ -36,7 +36,7 @@ export async function createTestServices({
   const services = createFakeServices({
     city,
     database: await createTestDatabase(),
-    MapRenderer: FakeMapRenderer,
+    createMapRenderer: createFakeMapRenderer,
   });
   await arrangeScenarios(services, scenarios);
   return services;

@@ -44,11 +44,15 @@ export function getSolarTimeMs(city: City, solarHour: number): number {
 interface Options {
   city: City;
   database: SqlJsDatabase;
-  MapRenderer: MapRenderer;
+  createMapRenderer(environment: FakeEnvironment): MapRenderer;
 }
 
 /** Returns AppServices whose members also expose the controls of each fake. */
-export function createFakeServices({ city, database, MapRenderer }: Options) {
+export function createFakeServices({
+  city,
+  database,
+  createMapRenderer,
+}: Options) {
   const environment: FakeEnvironment = {
     appLifecycle: createFakeAppLifecycle(),
     city,
@@ -69,7 +73,7 @@ export function createFakeServices({ city, database, MapRenderer }: Options) {
     geocoder: createFakeGeocoder(environment),
     keyValueStore: createFakeKeyValueStore(),
     locationProvider: createFakeLocationProvider(environment),
-    MapRenderer,
+    MapRenderer: createMapRenderer(environment),
     notifier: createFakeNotifier(environment),
     openDatabase: async () => database,
     permissions: environment.permissions,

@@ -6,6 +6,7 @@ import {
 } from '../../src/services/ServiceError';
 
 export const REMOTE_SERVICE_NAMES = [
+  'baseMap',
   'buildings',
   'streets',
   'geocoder',

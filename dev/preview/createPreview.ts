@@ -55,7 +55,7 @@ export async function createPreview(scenarioNames: string[]) {
   const services = createFakeServices({
     city,
     database: createSqlJsDatabase(new sqlJs.Database(session?.databaseBytes)),
-    MapRenderer: createMapLibreRenderer(city),
+    createMapRenderer: createMapLibreRenderer,
   });
 
   if (session) {

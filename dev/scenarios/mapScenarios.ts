@@ -1,3 +1,16 @@
+import { getSolarTimeMs } from '../fakes/createFakeServices';
 import type { Scenario } from './scenario';
 
-export const MAP_SCENARIOS = {} satisfies Record<string, Scenario>;
+export const MAP_SCENARIOS = {
+  'map-token-refused': ({ network }) =>
+    network.setFailure('baseMap', 'refused'),
+  'buildings-refused': ({ network }) =>
+    network.setFailure('buildings', 'refused'),
+  'map-data-not-configured': ({ network }) => {
+    network.setFailure('buildings', 'notConfigured');
+    network.setFailure('streets', 'notConfigured');
+  },
+  'location-denied-no-city': ({ permissions }) =>
+    permissions.setAccess('denied'),
+  morning: ({ city, clock }) => clock.setNowMs(getSolarTimeMs(city, 8.5)),
+} satisfies Record<string, Scenario>;

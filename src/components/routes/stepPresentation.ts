@@ -7,8 +7,7 @@ import CornerUpLeft from 'lucide-react-native/icons/corner-up-left';
 import CornerUpRight from 'lucide-react-native/icons/corner-up-right';
 import Footprints from 'lucide-react-native/icons/footprints';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { i18n } from '../../i18n/i18n';
-import type { Maneuver, RouteStep } from '../../lib/routing/routeOption';
+import type { Maneuver } from '../../lib/routing/routeOption';
 
 export const MANEUVER_ICONS: Record<Maneuver, LucideIcon> = {
   depart: Footprints,
@@ -20,18 +19,3 @@ export const MANEUVER_ICONS: Record<Maneuver, LucideIcon> = {
   cross: ArrowLeftRight,
   arrive: MapPin,
 };
-
-/** Returns, for example, "Turn right onto Mill Lane". */
-export function formatStepInstruction({
-  maneuver,
-  streetName,
-}: RouteStep): string {
-  return streetName === null
-    ? i18n.t(`routes.steps.unnamed.${maneuver}`)
-    : i18n.t(`routes.steps.named.${maneuver}`, { streetName });
-}
-
-/** Returns, for example, "Keep to the left side", or null on a way without sides. */
-export function formatStepSide({ side }: RouteStep): string | null {
-  return side && i18n.t(`routes.steps.side.${side}`);
-}
