@@ -18,11 +18,15 @@ import {
   getFailureKind,
   getSelectedRoute,
   IDLE_STATE,
+  MAX_DEPARTURE_OFFSET_MIN,
   normalizeDepartureOffset,
   type RoutePlannerState,
 } from './routePlannerState';
 
 const SEARCH_INTERVAL_MS = 5 * MINUTE_MS;
+/** The slider's whole range, until the next search. */
+const RESCORING_HORIZON_MS =
+  MAX_DEPARTURE_OFFSET_MIN * MINUTE_MS + SEARCH_INTERVAL_MS;
 
 interface Dependencies {
   clock: Clock;
@@ -155,6 +159,7 @@ export function createRoutePlanner({
         origin,
         destination: destination.position,
         departureAt: getDepartureAt(),
+        departureRange: [searchedAt, searchedAt + RESCORING_HORIZON_MS],
         signal,
         onProgress: progress => !signal.aborted && store.setState({ progress }),
       });

@@ -122,3 +122,75 @@ export function findNearestPoint(
     alongSegmentM: getLengthM(from, point),
   };
 }
+
+/** Returns the unit vector from `from` to `to`, or east when they coincide. */
+export function getDirection(from: PlanarPoint, to: PlanarPoint): PlanarPoint {
+  const lengthM = getLengthM(from, to);
+  return lengthM === 0
+    ? [1, 0]
+    : [(to[0] - from[0]) / lengthM, (to[1] - from[1]) / lengthM];
+}
+
+/** Returns the part of the polyline between two lengths. `startM` is less than `endM`. */
+export function slicePolyline(
+  points: readonly PlanarPoint[],
+  startM: number,
+  endM: number,
+): PlanarPoint[] {
+  const lengthsM = getCumulativeLengthsM(points);
+  const slice = [getPointAtLength(points, lengthsM, startM)];
+  for (let index = 1; index < points.length - 1; index++) {
+    if (lengthsM[index] > startM && lengthsM[index] < endM) {
+      slice.push(points[index]);
+    }
+  }
+  slice.push(getPointAtLength(points, lengthsM, endM));
+  return slice;
+}
+
+/** Returns the polyline moved sideways. A positive `leftM` moves it to the left. */
+export function offsetPolyline(
+  points: readonly PlanarPoint[],
+  leftM: number,
+): PlanarPoint[] {
+  const offsetPoints: PlanarPoint[] = [];
+  let before = getDirection(points[0], points[1]);
+  for (let index = 0; index < points.length; index++) {
+    const point = points[index];
+    const after =
+      index > 0 && index < points.length - 1
+        ? getDirection(point, points[index + 1])
+        : before;
+    // The lower bound shortens the mitre at bends sharper than a right angle.
+    const scale =
+      leftM / Math.max(1 + before[0] * after[0] + before[1] * after[1], 1);
+    offsetPoints.push([
+      point[0] - (before[1] + after[1]) * scale,
+      point[1] + (before[0] + after[0]) * scale,
+    ]);
+    before = after;
+  }
+  return offsetPoints;
+}
+
+/** Returns the centres of equal pieces of the polyline, each about `spacingM` long. */
+export function samplePolyline(
+  points: readonly PlanarPoint[],
+  lengthM: number,
+  spacingM: number,
+): PlanarPoint[] {
+  const sampleCount = Math.max(1, Math.round(lengthM / spacingM));
+  const pieceM = lengthM / sampleCount;
+  const samples: PlanarPoint[] = [];
+  let aheadM = pieceM / 2;
+  for (let index = 1; index < points.length; index++) {
+    const from = points[index - 1];
+    const to = points[index];
+    const segmentM = getLengthM(from, to);
+    for (; aheadM < segmentM; aheadM += pieceM) {
+      samples.push(interpolatePoint(from, to, aheadM / segmentM));
+    }
+    aheadM -= segmentM;
+  }
+  return samples;
+}

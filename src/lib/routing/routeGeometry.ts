@@ -9,6 +9,7 @@ import {
   WALKING_SPEED_MPS,
   type DistanceRange,
   type RouteOption,
+  type RoutePath,
 } from './routeOption';
 
 /** Vertices closer than this along a route count as one. */
@@ -81,4 +82,29 @@ export function getExposureRanges({
     endM: vertexDistancesM[toIdx],
     inSun,
   }));
+}
+
+/** Returns what remains of `path` after `walkedM`, measured from there. */
+export function getRemainingPath(path: RoutePath, walkedM: number): RoutePath {
+  const line = measureGeometry(path.geometry);
+  const cutM = Math.min(Math.max(walkedM, 0), line.distanceM);
+  return {
+    geometry: line.slice(cutM, line.distanceM),
+    distanceM: line.distanceM - cutM,
+    steps: path.steps.flatMap(step => {
+      const startDistanceM = Math.max(step.startDistanceM - cutM, 0);
+      const endM = step.startDistanceM + step.distanceM - cutM;
+      return endM > 0 || step.maneuver === 'arrive'
+        ? {
+            ...step,
+            startDistanceM,
+            distanceM: Math.max(endM - startDistanceM, 0),
+          }
+        : [];
+    }),
+    coveredRanges: path.coveredRanges?.map(({ startM, endM }) => ({
+      startM: startM - cutM,
+      endM: endM - cutM,
+    })),
+  };
 }

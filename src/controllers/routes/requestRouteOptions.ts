@@ -1,0 +1,60 @@
+import {
+  getOffsetWaypoints,
+  ROUTE_COUNT,
+  selectDistinctRoutes,
+} from '../../lib/routing/alternatives';
+import type { RouteOption } from '../../lib/routing/routeOption';
+import { RoutingError } from '../../lib/routing/RoutingError';
+import type { RoutingMap } from '../../lib/routing/routingMap';
+import { scoreRoute } from '../../lib/routing/scoring';
+import { chooseViaNames } from '../../lib/routing/streetNames';
+import type { Trip } from '../../lib/routing/trip';
+import type { LatLon } from '../../lib/geo/coordinates';
+import { callWithTimeout } from '../../services/callWithTimeout';
+import type { Clock } from '../../services/device';
+import type { Directions } from '../../services/Directions';
+import type { TimeSlicer } from '../../services/timeSlicer';
+
+export interface RouteOptionsDependencies {
+  clock: Clock;
+  directions: Directions;
+  timeSlicer: TimeSlicer;
+}
+
+/** Asks for alternatives, fills up through the offset waypoints, and scores the result. */
+export async function requestRouteOptions(
+  { clock, directions, timeSlicer }: RouteOptionsDependencies,
+  trip: Trip,
+  map: RoutingMap,
+  parentSignal?: AbortSignal,
+): Promise<RouteOption[]> {
+  const { yieldIfDue } = timeSlicer;
+
+  async function requestScoredRoutes(via?: LatLon): Promise<RouteOption[]> {
+    const paths = await callWithTimeout(
+      signal =>
+        directions.findRoutes({ ...trip, via, map, signal, yieldIfDue }),
+      parentSignal,
+    );
+    await yieldIfDue();
+    return paths.map(path =>
+      scoreRoute(path, trip.departureAt, map, clock.getNowMs()),
+    );
+  }
+
+  const alternatives = await requestScoredRoutes();
+  if (alternatives.length === 0) {
+    throw new RoutingError('noRoute', 'directions returned no path');
+  }
+  let routes = selectDistinctRoutes(alternatives);
+  if (routes.length < ROUTE_COUNT) {
+    const offsetRoutes: RouteOption[] = [];
+    for (const via of getOffsetWaypoints(routes[0])) {
+      offsetRoutes.push(...(await requestScoredRoutes(via)));
+    }
+    offsetRoutes.sort((a, b) => a.distanceM - b.distanceM);
+    routes = selectDistinctRoutes([...routes, ...offsetRoutes]);
+  }
+  const viaNames = chooseViaNames(routes);
+  return routes.map((route, index) => ({ ...route, viaName: viaNames[index] }));
+}

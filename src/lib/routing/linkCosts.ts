@@ -1,0 +1,91 @@
+import type { Goal } from '../sun/goal';
+import type { ShadowIndex } from '../sun/shadowIndex';
+import type { SunPosition } from '../sun/sunPosition';
+import { getAvoidancePenaltyM } from './centerlineSearch';
+import { samplePolyline } from './polyline';
+import { getSunOnArrival } from './scoring';
+import type { Link } from './sidewalkGraph';
+import type { Trip } from './trip';
+
+const SAMPLE_SPACING_M = 12;
+/** The sun moves a quarter of a degree while the walker covers this distance. */
+const SUN_UPDATE_DISTANCE_M = 80;
+/** For the shortest route: metres of detour that avoiding one crossing is worth. */
+const CROSSING_PENALTY_M = 10;
+/** For a goal: metres in the wrong condition that avoiding one crossing is worth. */
+const GOAL_CROSSING_PENALTY_M = 5;
+/** For a goal: the cost of any metre, relative to a metre in the wrong condition. */
+export const GOAL_COST_PER_M = 0.1;
+
+/** Metres in each condition. Those inside a footprint count for neither. */
+type LinkExposure = Record<Goal, number>;
+
+export function getLengthCost({ edge, isCrossing, lengthM }: Link): number {
+  return (
+    lengthM +
+    (isCrossing ? CROSSING_PENALTY_M : getAvoidancePenaltyM(edge.way, lengthM))
+  );
+}
+
+function measureExposure(
+  { edge, isCrossing, points, lengthM }: Link,
+  sun: SunPosition,
+  shadowIndex: ShadowIndex,
+): LinkExposure {
+  if (edge.way.isCovered && !isCrossing) {
+    return { sun: 0, shade: lengthM };
+  }
+  const exposure = { sun: 0, shade: 0 };
+  const samples = samplePolyline(points, lengthM, SAMPLE_SPACING_M);
+  const pieceM = lengthM / samples.length;
+  for (let index = 0; index < samples.length; index++) {
+    const x = samples[index][0];
+    const y = samples[index][1];
+    const condition = shadowIndex.getExposure(x, y, sun);
+    if (condition === 'sun') {
+      exposure.sun += pieceM;
+    } else if (condition === 'shade' && !shadowIndex.isInsideFootprint(x, y)) {
+      exposure.shade += pieceM;
+    }
+  }
+  return exposure;
+}
+
+/**
+ * Returns the cost function of each goal: mainly the metres spent in the other
+ * condition. Both share one measurement per link, taken for the time at which
+ * a search first reaches it.
+ */
+export function createGoalCosts(
+  { origin, departureAt }: Trip,
+  shadowIndex: ShadowIndex,
+) {
+  const exposures: (LinkExposure | undefined)[] = [];
+  const suns: (SunPosition | undefined)[] = [];
+
+  function getSun(walkedM: number): SunPosition {
+    const index = Math.round(walkedM / SUN_UPDATE_DISTANCE_M);
+    return (suns[index] ??= getSunOnArrival(
+      origin,
+      departureAt,
+      index * SUN_UPDATE_DISTANCE_M,
+    ));
+  }
+
+  function createCost(goal: Goal) {
+    return (link: Link, walkedM: number): number => {
+      const { lengthM } = link;
+      const exposure = (exposures[link.index] ??= measureExposure(
+        link,
+        getSun(walkedM + lengthM / 2),
+        shadowIndex,
+      ));
+      const penaltyM = link.isCrossing
+        ? GOAL_CROSSING_PENALTY_M
+        : getAvoidancePenaltyM(link.edge.way, lengthM);
+      return lengthM * (1 + GOAL_COST_PER_M) - exposure[goal] + penaltyM;
+    };
+  }
+
+  return { sun: createCost('sun'), shade: createCost('shade') };
+}

@@ -1,0 +1,130 @@
+import type { PlanarPoint } from '../geo/projection';
+import {
+  getCumulativeLengthsM,
+  getDirection,
+  getDistanceToSegmentM,
+  getLengthM,
+} from './polyline';
+import type { DistanceRange } from './routeOption';
+import type { Traversal } from './sidewalkSearch';
+
+const MIN_SEGMENT_LENGTH_M = 0.1;
+/** A turn sharper than about 110 degrees, beside a segment this short, is an overshoot. */
+const MAX_SPIKE_COSINE = -0.35;
+const MAX_SPIKE_LENGTH_M = 8;
+const SIMPLIFICATION_TOLERANCE_M = 0.4;
+
+interface Vertex {
+  point: PlanarPoint;
+  /** Distance along the links, before any vertex is removed. */
+  linkDistanceM: number;
+}
+
+export type PlacedTraversal = Traversal & DistanceRange;
+
+/** The drawn line of a path, and the stretch of it that each link accounts for. */
+export interface RouteLine {
+  points: PlanarPoint[];
+  lengthsM: number[];
+  distanceM: number;
+  traversals: PlacedTraversal[];
+}
+
+function isSpike(before: PlanarPoint, tip: PlanarPoint, after: PlanarPoint) {
+  const shorterM = Math.min(getLengthM(before, tip), getLengthM(tip, after));
+  if (shorterM > MAX_SPIKE_LENGTH_M) {
+    return false;
+  }
+  const inbound = getDirection(before, tip);
+  const outbound = getDirection(tip, after);
+  return inbound[0] * outbound[0] + inbound[1] * outbound[1] < MAX_SPIKE_COSINE;
+}
+
+/** Overshoots arise where junctions lie closer together than a street is wide. */
+function removeSpikes(points: readonly PlanarPoint[]): Vertex[] {
+  const linkDistancesM = getCumulativeLengthsM(points);
+  const kept: Vertex[] = [];
+  points.forEach((point, index) => {
+    const isDuplicate = () =>
+      kept.length > 0 &&
+      getLengthM(kept[kept.length - 1].point, point) < MIN_SEGMENT_LENGTH_M;
+    while (
+      kept.length >= 2 &&
+      !isDuplicate() &&
+      isSpike(kept[kept.length - 2].point, kept[kept.length - 1].point, point)
+    ) {
+      kept.pop();
+    }
+    if (!isDuplicate()) {
+      kept.push({ point, linkDistanceM: linkDistancesM[index] });
+    }
+  });
+  return kept;
+}
+
+/** Applies the Douglas-Peucker algorithm, keeping each vertex's link distance. */
+function simplifyVertices(vertices: readonly Vertex[]): Vertex[] {
+  const kept = [vertices[0]];
+  function simplifyRange(firstIndex: number, lastIndex: number): void {
+    const from = vertices[firstIndex].point;
+    const to = vertices[lastIndex].point;
+    let furthestIndex = -1;
+    let furthestM = SIMPLIFICATION_TOLERANCE_M;
+    for (let index = firstIndex + 1; index < lastIndex; index++) {
+      const distanceM = getDistanceToSegmentM(from, to, vertices[index].point);
+      if (distanceM > furthestM) {
+        furthestM = distanceM;
+        furthestIndex = index;
+      }
+    }
+    if (furthestIndex < 0) {
+      kept.push(vertices[lastIndex]);
+    } else {
+      simplifyRange(firstIndex, furthestIndex);
+      simplifyRange(furthestIndex, lastIndex);
+    }
+  }
+  simplifyRange(0, vertices.length - 1);
+  return kept;
+}
+
+/** Joins the links of a path into one clean line. */
+export function buildRouteLine(traversals: readonly Traversal[]): RouteLine {
+  const vertices = simplifyVertices(
+    removeSpikes(
+      traversals.flatMap(({ link, isForward }) =>
+        isForward ? link.points : [...link.points].reverse(),
+      ),
+    ),
+  );
+  const points = vertices.map(({ point }) => point);
+  const lengthsM = getCumulativeLengthsM(points);
+
+  let vertexIndex = 1;
+  let linkDistanceM = 0;
+  let endM = 0;
+  const placedTraversals = traversals.map(({ link, isForward }) => {
+    const startM = endM;
+    linkDistanceM += link.lengthM;
+    while (
+      vertexIndex < vertices.length - 1 &&
+      vertices[vertexIndex].linkDistanceM < linkDistanceM
+    ) {
+      vertexIndex++;
+    }
+    const fromM = vertices[vertexIndex - 1].linkDistanceM;
+    const toM = vertices[vertexIndex].linkDistanceM;
+    const ratio =
+      linkDistanceM < toM ? (linkDistanceM - fromM) / (toM - fromM) : 1;
+    endM =
+      lengthsM[vertexIndex - 1] +
+      ratio * (lengthsM[vertexIndex] - lengthsM[vertexIndex - 1]);
+    return { link, isForward, startM, endM };
+  });
+  return {
+    points,
+    lengthsM,
+    distanceM: lengthsM[lengthsM.length - 1],
+    traversals: placedTraversals,
+  };
+}

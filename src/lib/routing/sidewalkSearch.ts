@@ -1,0 +1,116 @@
+import TinyQueue from 'tinyqueue';
+import { EXPANSIONS_PER_YIELD } from './centerlineSearch';
+import type { Corner, Link, SidewalkGraph } from './sidewalkGraph';
+import type { Junction } from './streetGraph';
+
+export interface SearchQuery {
+  sidewalks: SidewalkGraph;
+  start: Junction;
+  end: Junction;
+  /** Length of the shortest centreline path to `end`, by junction index. */
+  remainingLengthsM: Float64Array;
+  maxLengthM: number;
+  /** A costlier path to a corner is followed only when it is this much shorter. */
+  lengthResolutionM: number;
+  /** The least that a metre costs, which scales the A* estimate. */
+  minCostPerM: number;
+  /** `walkedM` is the length of the path before `link`. Infinity forbids the link. */
+  getLinkCost(link: Link, walkedM: number): number;
+}
+
+export interface Traversal {
+  link: Link;
+  isForward: boolean;
+}
+
+/** One path from the start to `corner`. */
+interface Label {
+  corner: Corner;
+  lengthM: number;
+  cost: number;
+  priority: number;
+  link: Link | null;
+  previous: Label | null;
+}
+
+function getTraversals(lastLabel: Label): Traversal[] {
+  const traversals: Traversal[] = [];
+  let label: Label | null = lastLabel;
+  for (; label?.link; label = label.previous) {
+    traversals.push({
+      link: label.link,
+      isForward: label.link.to === label.corner,
+    });
+  }
+  return traversals.reverse();
+}
+
+/**
+ * Finds the cheapest path within `maxLengthM` that `acceptPath` turns into a
+ * result. This is bi-objective A*: a corner is expanded again for each shorter
+ * path to it, so that a detour early on cannot use up the length that a better
+ * one needs later. Paths reach `acceptPath` by rising cost and falling length.
+ */
+export async function searchSidewalks<Result>(
+  query: SearchQuery,
+  acceptPath: (traversals: Traversal[]) => Result | null,
+  yieldIfDue: () => Promise<void>,
+): Promise<Result | null> {
+  const { sidewalks, start, end, remainingLengthsM, maxLengthM } = query;
+  const { lengthResolutionM, minCostPerM, getLinkCost } = query;
+  /** By corner index, the length that a further label must stay below. */
+  const lengthBoundsM: (number | undefined)[] = [];
+  const queue = new TinyQueue<Label>(
+    sidewalks.getCorners(start).map(corner => ({
+      corner,
+      lengthM: 0,
+      cost: 0,
+      priority: 0,
+      link: null,
+      previous: null,
+    })),
+    (a, b) => a.priority - b.priority,
+  );
+
+  function expandLabel(label: Label): void {
+    const links = sidewalks.getLinks(label.corner);
+    for (let index = 0; index < links.length; index++) {
+      const link = links[index];
+      const corner = link.from === label.corner ? link.to : link.from;
+      const lengthM = label.lengthM + link.lengthM;
+      const remainingM = remainingLengthsM[corner.junction.index];
+      if (
+        lengthM >= (lengthBoundsM[corner.index] ?? Infinity) ||
+        lengthM + remainingM > maxLengthM
+      ) {
+        continue;
+      }
+      const cost = label.cost + getLinkCost(link, label.lengthM);
+      const priority = cost + remainingM * minCostPerM;
+      if (priority < Infinity) {
+        queue.push({ corner, lengthM, cost, priority, link, previous: label });
+      }
+    }
+  }
+
+  let expansionCount = 0;
+  for (let label = queue.pop(); label; label = queue.pop()) {
+    const { corner, lengthM } = label;
+    if (lengthM >= (lengthBoundsM[corner.index] ?? Infinity)) {
+      continue;
+    }
+    lengthBoundsM[corner.index] = lengthM - lengthResolutionM;
+    if (corner.junction === end) {
+      const result = acceptPath(getTraversals(label));
+      if (result !== null) {
+        return result;
+      }
+      continue;
+    }
+    expandLabel(label);
+    if (++expansionCount % EXPANSIONS_PER_YIELD === 0) {
+      await yieldIfDue();
+    }
+  }
+  return null;
+}
