@@ -7,7 +7,11 @@ import {
 } from '../../lib/routing/routeGeometry';
 import type { RouteOption } from '../../lib/routing/routeOption';
 import { RoutingError } from '../../lib/routing/RoutingError';
-import type { RoutingMap, ShadowMap } from '../../lib/routing/routingMap';
+import {
+  mergeStreetTiles,
+  type RoutingMap,
+  type ShadowMap,
+} from '../../lib/routing/routingMap';
 import { scoreRoute } from '../../lib/routing/scoring';
 import { findNearestStreetName } from '../../lib/routing/streetNames';
 import {
@@ -81,7 +85,7 @@ export function createRouteFinder(dependencies: Dependencies) {
       departureAt,
       departureAt,
     ];
-    const { streets, buildingTiles } = await tileLoader.loadArea({
+    const { streetTiles, buildingTiles } = await tileLoader.loadArea({
       streetTiles: getTilesNear([origin, destination], corridorRadiusM),
       buildingTiles: getShadowCasterTiles(
         [origin, destination],
@@ -94,7 +98,7 @@ export function createRouteFinder(dependencies: Dependencies) {
     });
     return {
       ...createShadowMap(buildingTiles, origin),
-      streets,
+      streets: mergeStreetTiles(streetTiles),
       corridorRadiusM,
     };
   }

@@ -14,3 +14,12 @@ export interface RoutingMap extends ShadowMap {
   /** The data is complete this far from the straight line, so routes stay within it. */
   corridorRadiusM: number;
 }
+
+/** Returns each way once, although it appears in every tile that it touches. */
+export function mergeStreetTiles(
+  tiles: readonly (readonly StreetWay[])[],
+): StreetWay[] {
+  const waysById = new Map<number, StreetWay>();
+  tiles.forEach(ways => ways.forEach(way => waysById.set(way.id, way)));
+  return [...waysById.values()];
+}
