@@ -1,5 +1,5 @@
 import type { Position } from 'geojson';
-import { METERS_PER_DEGREE } from './projection';
+import type { DegreeScale } from './projection';
 
 /**
  * Drops the `[lon, lat]` positions that lie within `toleranceM` of the line
@@ -8,7 +8,7 @@ import { METERS_PER_DEGREE } from './projection';
 export function simplifyLine(
   line: readonly Position[],
   toleranceM: number,
-  metersPerLonDegree: number,
+  { metersPerLatDegree, metersPerLonDegree }: DegreeScale,
 ): Position[] {
   const simplified = [line[0]];
 
@@ -16,13 +16,13 @@ export function simplifyLine(
     const startLon = line[startIndex][0];
     const startLat = line[startIndex][1];
     const chordX = (line[endIndex][0] - startLon) * metersPerLonDegree;
-    const chordY = (line[endIndex][1] - startLat) * METERS_PER_DEGREE;
+    const chordY = (line[endIndex][1] - startLat) * metersPerLatDegree;
     const squaredChordM = chordX * chordX + chordY * chordY;
     let maxSquaredGapM = toleranceM * toleranceM;
     let farthestIndex = -1;
     for (let index = startIndex + 1; index < endIndex; index++) {
       let x = (line[index][0] - startLon) * metersPerLonDegree;
-      let y = (line[index][1] - startLat) * METERS_PER_DEGREE;
+      let y = (line[index][1] - startLat) * metersPerLatDegree;
       const dotProduct = x * chordX + y * chordY;
       if (dotProduct > 0) {
         const fraction =

@@ -1,5 +1,5 @@
 import type { BoundingBox } from '../geo/coordinates';
-import { getMetersPerLonDegree, METERS_PER_DEGREE } from '../geo/projection';
+import { getBoxSizeM, getDegreeScale } from '../geo/projection';
 import type { Ring } from '../geo/rings';
 import { getTileBox, getTileX, getTileY, type TileAddress } from '../geo/tiles';
 import type { Footprint } from '../osm/footprints';
@@ -14,10 +14,12 @@ export interface ShadowCaster {
   rings: Ring[];
 }
 
-export interface CasterGrid {
+/** Row by row from the north-west. Each cell lists its casters, tallest first. */
+export type CasterCells = (ShadowCaster[] | undefined)[];
+
+interface CasterGrid {
   maxHeightM: number;
-  /** Row by row from the north-west. Each cell lists its casters, tallest first. */
-  cells: (ShadowCaster[] | undefined)[];
+  cells: CasterCells;
 }
 
 export interface BuildingTile {
@@ -36,12 +38,15 @@ export const HEIGHT_CLASSES = [
   { maxHeightM: Infinity, cellsPerAxis: 4 },
 ];
 
+/** Covers the difference between the tile's scale and that of a shadow index. */
+const RADIUS_MARGIN_M = 0.2;
+
 /** Indexes the footprints of one tile. The result serves every sun position. */
 export function createBuildingTile(
   address: TileAddress,
   footprints: readonly Footprint[],
 ): BuildingTile {
-  const metersPerLonDegree = getMetersPerLonDegree(getTileBox(address).south);
+  const scale = getDegreeScale(getTileBox(address).south);
   const grids = HEIGHT_CLASSES.map(
     ({ cellsPerAxis }): CasterGrid => ({
       maxHeightM: 0,
@@ -51,15 +56,12 @@ export function createBuildingTile(
 
   function addFootprint({ heightM, box, rings }: Footprint): void {
     const { south, west, north, east } = box;
+    const size = getBoxSizeM(box, scale);
     const caster: ShadowCaster = {
       heightM,
       centerLat: (south + north) / 2,
       centerLon: (west + east) / 2,
-      radiusM:
-        Math.hypot(
-          (north - south) * METERS_PER_DEGREE,
-          (east - west) * metersPerLonDegree,
-        ) / 2,
+      radiusM: Math.hypot(size.widthM, size.heightM) / 2 + RADIUS_MARGIN_M,
       box,
       rings,
     };

@@ -3,11 +3,7 @@ import {
   isBoxInside,
   type BoundingBox,
 } from '../geo/coordinates';
-import {
-  getMetersPerLonDegree,
-  METERS_PER_DEGREE,
-  padBox,
-} from '../geo/projection';
+import { getBoxSizeM, getDegreeScale, padBox } from '../geo/projection';
 
 /** The part of the map for which shadows and roofs are built. */
 export interface DrawingArea {
@@ -28,10 +24,8 @@ export function getDrawingArea(
   viewport: BoundingBox,
   current: DrawingArea | null,
 ): DrawingArea | null {
-  const heightM = (viewport.north - viewport.south) * METERS_PER_DEGREE;
-  const widthM =
-    (viewport.east - viewport.west) *
-    getMetersPerLonDegree(getBoxCenter(viewport)[0]);
+  const scale = getDegreeScale(getBoxCenter(viewport)[0]);
+  const { widthM, heightM } = getBoxSizeM(viewport, scale);
   const isDrawable = widthM >= 0 && widthM * heightM <= MAX_VIEWPORT_AREA_M2;
   if (!isDrawable) {
     return null;

@@ -1,6 +1,6 @@
 import type { Position } from 'geojson';
 import type { BoundingBox } from '../geo/coordinates';
-import { getMetersPerLonDegree } from '../geo/projection';
+import { getDegreeScale } from '../geo/projection';
 import { getRingBox, getSignedArea } from '../geo/rings';
 import { simplifyLine } from '../geo/simplifyLine';
 import { getTileBox } from '../geo/tiles';
@@ -128,17 +128,11 @@ export function getFacades(tile: BuildingTile, toleranceM: number): Facade[] {
   });
   exposedWalls.forEach(linkToNextWall);
 
-  const metersPerLonDegree = getMetersPerLonDegree(
-    getTileBox(tile.address).south,
-  );
+  const scale = getDegreeScale(getTileBox(tile.address).south);
   const facades: Facade[] = [];
   function addFacade(firstWall: Wall): void {
     if (firstWall.isPending) {
-      const line = simplifyLine(
-        traceLine(firstWall),
-        toleranceM,
-        metersPerLonDegree,
-      );
+      const line = simplifyLine(traceLine(firstWall), toleranceM, scale);
       facades.push({ heightM: firstWall.heightM, box: getLineBox(line), line });
     }
   }

@@ -1,6 +1,6 @@
 import type { Position } from 'geojson';
 import { doBoxesOverlap, type BoundingBox } from '../geo/coordinates';
-import { getMetersPerLonDegree } from '../geo/projection';
+import { getDegreeScale } from '../geo/projection';
 import type { Ring } from '../geo/rings';
 import { simplifyLine } from '../geo/simplifyLine';
 import { getTileBox } from '../geo/tiles';
@@ -17,9 +17,7 @@ export interface Roof {
 const RECTANGLE_POSITION_COUNT = 5;
 
 export function getRoofs(tile: BuildingTile, toleranceM: number): Roof[] {
-  const metersPerLonDegree = getMetersPerLonDegree(
-    getTileBox(tile.address).south,
-  );
+  const scale = getDegreeScale(getTileBox(tile.address).south);
 
   function toSimplifiedLine(ring: Ring): Position[] {
     const line: Position[] = [];
@@ -29,7 +27,7 @@ export function getRoofs(tile: BuildingTile, toleranceM: number): Roof[] {
     if (line.length <= RECTANGLE_POSITION_COUNT) {
       return line;
     }
-    const simplified = simplifyLine(line, toleranceM, metersPerLonDegree);
+    const simplified = simplifyLine(line, toleranceM, scale);
     return simplified.length < RECTANGLE_POSITION_COUNT ? line : simplified;
   }
 

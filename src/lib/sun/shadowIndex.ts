@@ -1,8 +1,12 @@
 import { toRadians } from '../geo/coordinates';
-import { getMetersPerLonDegree, type Projection } from '../geo/projection';
+import { getDegreeScale, type Projection } from '../geo/projection';
 import { isInsideRings } from '../geo/rings';
 import { getTileX, getTileY, TILES_PER_AXIS } from '../geo/tiles';
-import { HEIGHT_CLASSES, type BuildingTile } from './buildingTile';
+import {
+  HEIGHT_CLASSES,
+  type BuildingTile,
+  type CasterCells,
+} from './buildingTile';
 import { MAX_SHADOW_LENGTH_M } from './shadowReach';
 import { isDaylight, type SunPosition } from './sunPosition';
 import { isRayBlockedInCell, type SunRay } from './sunRay';
@@ -16,78 +20,110 @@ export interface ShadowIndex {
   isInsideFootprint(x: number, y: number): boolean;
 }
 
-const TALLEST_CLASS_INDEX = HEIGHT_CLASSES.length - 1;
+/** The grids of one height class, across all tiles. */
+interface GridLayer {
+  cellsByTileId: Map<number, CasterCells>;
+  cellsPerAxis: number;
+  cellWidthM: number;
+  cellHeightM: number;
+  maxHeightM: number;
+}
+
+function getTileId(tileX: number, tileY: number): number {
+  return tileY * TILES_PER_AXIS + tileX;
+}
+
+/** Visits the cells along `ray`, nearest first (Amanatides and Woo), until it clears the layer. */
+function castRay(ray: SunRay, layer: GridLayer): Exposure {
+  const { cellsByTileId, cellsPerAxis } = layer;
+  const reachM = Math.min(layer.maxHeightM / ray.slope, MAX_SHADOW_LENGTH_M);
+  let tileX = Math.floor(ray.tileX);
+  let tileY = Math.floor(ray.tileY);
+  const gridX = (ray.tileX - tileX) * cellsPerAxis;
+  const gridY = (ray.tileY - tileY) * cellsPerAxis;
+  let column = Math.floor(gridX);
+  let row = Math.floor(gridY);
+  const columnStep = ray.east > 0 ? 1 : -1;
+  const rowStep = ray.north > 0 ? -1 : 1;
+  const columnLengthM = layer.cellWidthM / Math.abs(ray.east);
+  const rowLengthM = layer.cellHeightM / Math.abs(ray.north);
+  let nextColumnM =
+    columnLengthM * (columnStep > 0 ? column + 1 - gridX : gridX - column);
+  let nextRowM = rowLengthM * (rowStep > 0 ? row + 1 - gridY : gridY - row);
+
+  let cells = cellsByTileId.get(getTileId(tileX, tileY));
+  let exposure: Exposure = 'sun';
+  let entryM = 0;
+  while (entryM <= reachM) {
+    if (cells) {
+      const casters = cells[row * cellsPerAxis + column];
+      if (casters && isRayBlockedInCell(ray, casters, entryM)) {
+        return 'shade';
+      }
+    } else {
+      exposure = 'unknown';
+    }
+    if (nextColumnM < nextRowM) {
+      entryM = nextColumnM;
+      nextColumnM += columnLengthM;
+      column += columnStep;
+      if (column < 0 || column === cellsPerAxis) {
+        column -= columnStep * cellsPerAxis;
+        tileX += columnStep;
+        cells = cellsByTileId.get(getTileId(tileX, tileY));
+      }
+    } else {
+      entryM = nextRowM;
+      nextRowM += rowLengthM;
+      row += rowStep;
+      if (row < 0 || row === cellsPerAxis) {
+        row -= rowStep * cellsPerAxis;
+        tileY += rowStep;
+        cells = cellsByTileId.get(getTileId(tileX, tileY));
+      }
+    }
+  }
+  return exposure;
+}
 
 /** Creates the point test over `tiles`. It copies no footprint, so it is cheap to create. */
 export function createShadowIndex(
   tiles: readonly BuildingTile[],
-  projection: Projection,
+  { toLatLon }: Projection,
 ): ShadowIndex {
-  const tilesById = new Map(
-    tiles.map(tile => [tile.address.y * TILES_PER_AXIS + tile.address.x, tile]),
-  );
-  const maxHeightsM = HEIGHT_CLASSES.map((_, classIndex) =>
-    Math.max(0, ...tiles.map(tile => tile.grids[classIndex].maxHeightM)),
-  );
+  const [originLat] = toLatLon([0, 0]);
+  const { metersPerLatDegree, metersPerLonDegree } = getDegreeScale(originLat);
+  const tileWidthDeg = 360 / TILES_PER_AXIS;
+  const tileHeightDeg = tileWidthDeg * Math.cos(toRadians(originLat));
 
-  /** Returns null when the cell's tile is missing, and undefined when the cell is empty. */
-  function getCasters(classIndex: number, column: number, row: number) {
+  function createLayer(classIndex: number, maxHeightM: number): GridLayer {
     const { cellsPerAxis } = HEIGHT_CLASSES[classIndex];
-    const tileColumn = column % cellsPerAxis;
-    const tileRow = row % cellsPerAxis;
-    const tile = tilesById.get(
-      ((row - tileRow) / cellsPerAxis) * TILES_PER_AXIS +
-        (column - tileColumn) / cellsPerAxis,
-    );
-    return tile
-      ? tile.grids[classIndex].cells[tileRow * cellsPerAxis + tileColumn]
-      : null;
+    return {
+      cellsByTileId: new Map(
+        tiles.map(({ address, grids }) => [
+          getTileId(address.x, address.y),
+          grids[classIndex].cells,
+        ]),
+      ),
+      cellsPerAxis,
+      cellWidthM: (tileWidthDeg * metersPerLonDegree) / cellsPerAxis,
+      cellHeightM: (tileHeightDeg * metersPerLatDegree) / cellsPerAxis,
+      maxHeightM,
+    };
   }
 
-  /** Visits the cells along the first `reachM` of `ray`, nearest first (Amanatides and Woo). */
-  function castRay(ray: SunRay, classIndex: number, reachM: number): Exposure {
-    const { cellsPerAxis } = HEIGHT_CLASSES[classIndex];
-    const gridX = ray.tileX * cellsPerAxis;
-    const gridY = ray.tileY * cellsPerAxis;
-    let column = Math.floor(gridX);
-    let row = Math.floor(gridY);
-    const columnStep = ray.east > 0 ? 1 : -1;
-    const rowStep = ray.north > 0 ? -1 : 1;
-    const cellSizeM =
-      (ray.metersPerLonDegree * 360) / TILES_PER_AXIS / cellsPerAxis;
-    const columnLengthM = cellSizeM / Math.abs(ray.east);
-    const rowLengthM = cellSizeM / Math.abs(ray.north);
-    let nextColumnM =
-      columnLengthM * (columnStep > 0 ? column + 1 - gridX : gridX - column);
-    let nextRowM = rowLengthM * (rowStep > 0 ? row + 1 - gridY : gridY - row);
-
-    let exposure: Exposure = 'sun';
-    let entryM = 0;
-    while (entryM <= reachM) {
-      const casters = getCasters(classIndex, column, row);
-      if (casters === null) {
-        exposure = 'unknown';
-      } else if (casters && isRayBlockedInCell(ray, casters, entryM)) {
-        return 'shade';
-      }
-      if (nextColumnM < nextRowM) {
-        entryM = nextColumnM;
-        nextColumnM += columnLengthM;
-        column += columnStep;
-      } else {
-        entryM = nextRowM;
-        nextRowM += rowLengthM;
-        row += rowStep;
-      }
-    }
-    return exposure;
-  }
+  const lowLayer = createLayer(
+    0,
+    Math.max(0, ...tiles.map(({ grids }) => grids[0].maxHeightM)),
+  );
+  // A missing tile can hold a building of any height, so these rays run their full length.
+  const tallLayer = createLayer(1, Infinity);
 
   function getExposure(x: number, y: number, sun: SunPosition): Exposure {
     if (!isDaylight(sun)) {
       return 'shade';
     }
-    const position = projection.toLatLon([x, y]);
+    const position = toLatLon([x, y]);
     const azimuthRad = toRadians(sun.azimuthDeg);
     const ray: SunRay = {
       lat: position[0],
@@ -97,41 +133,42 @@ export function createShadowIndex(
       east: Math.sin(azimuthRad),
       north: Math.cos(azimuthRad),
       slope: Math.tan(toRadians(sun.elevationDeg)),
-      metersPerLonDegree: getMetersPerLonDegree(position[0]),
+      metersPerLatDegree,
+      metersPerLonDegree,
     };
-    for (let classIndex = 0; classIndex < TALLEST_CLASS_INDEX; classIndex++) {
-      const reachM = Math.min(
-        maxHeightsM[classIndex] / ray.slope,
-        MAX_SHADOW_LENGTH_M,
-      );
-      if (castRay(ray, classIndex, reachM) === 'shade') {
-        return 'shade';
-      }
-    }
-    // A missing tile can hold a building of any height, so the last pass runs the full length.
-    return castRay(ray, TALLEST_CLASS_INDEX, MAX_SHADOW_LENGTH_M);
+    return castRay(ray, lowLayer) === 'shade'
+      ? 'shade'
+      : castRay(ray, tallLayer);
   }
 
   function isInsideFootprint(x: number, y: number): boolean {
-    const position = projection.toLatLon([x, y]);
+    const position = toLatLon([x, y]);
     const lat = position[0];
     const lon = position[1];
     const tileX = getTileX(lon);
     const tileY = getTileY(lat);
-    return HEIGHT_CLASSES.some(({ cellsPerAxis }, classIndex) =>
-      getCasters(
-        classIndex,
-        Math.floor(tileX * cellsPerAxis),
-        Math.floor(tileY * cellsPerAxis),
-      )?.some(
-        ({ box, rings }) =>
+    const tileId = getTileId(Math.floor(tileX), Math.floor(tileY));
+
+    function isInsideLayer({ cellsByTileId, cellsPerAxis }: GridLayer) {
+      const column = Math.floor((tileX % 1) * cellsPerAxis);
+      const row = Math.floor((tileY % 1) * cellsPerAxis);
+      const casters = cellsByTileId.get(tileId)?.[row * cellsPerAxis + column];
+      for (let index = 0; casters && index < casters.length; index++) {
+        const { box, rings } = casters[index];
+        if (
           lat >= box.south &&
           lat <= box.north &&
           lon >= box.west &&
           lon <= box.east &&
-          isInsideRings(rings, lat, lon),
-      ),
-    );
+          isInsideRings(rings, lat, lon)
+        ) {
+          return true;
+        }
+      }
+      return false;
+    }
+
+    return isInsideLayer(lowLayer) || isInsideLayer(tallLayer);
   }
 
   return { getExposure, isInsideFootprint };

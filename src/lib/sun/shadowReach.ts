@@ -1,5 +1,8 @@
 import { toRadians, type LatLon } from '../geo/coordinates';
-import { getMetersPerLonDegree, METERS_PER_DEGREE } from '../geo/projection';
+import {
+  getMetersPerLatDegree,
+  getMetersPerLonDegree,
+} from '../geo/projection';
 import { getTilesNear, type TileAddress } from '../geo/tiles';
 import { MINUTE_MS } from '../time/durations';
 import { getSunPosition, isDaylight, type SunPosition } from './sunPosition';
@@ -23,7 +26,7 @@ export function getShadowLengthM(
 export function getSunwardStep(sun: SunPosition, lat: number) {
   const azimuthRad = toRadians(sun.azimuthDeg);
   return {
-    latPerM: Math.cos(azimuthRad) / METERS_PER_DEGREE,
+    latPerM: Math.cos(azimuthRad) / getMetersPerLatDegree(lat),
     lonPerM: Math.sin(azimuthRad) / getMetersPerLonDegree(lat),
   };
 }

@@ -1,10 +1,10 @@
-import { METERS_PER_DEGREE } from '../geo/projection';
+import type { DegreeScale } from '../geo/projection';
 import type { Ring } from '../geo/rings';
 import type { ShadowCaster } from './buildingTile';
 import { MAX_SHADOW_LENGTH_M } from './shadowReach';
 
 /** The line from a point on the ground toward the sun. */
-export interface SunRay {
+export interface SunRay extends DegreeScale {
   lat: number;
   lon: number;
   /** The same point in fractional tile coordinates. */
@@ -15,7 +15,6 @@ export interface SunRay {
   north: number;
   /** Metres of rise per metre of ground. */
   slope: number;
-  metersPerLonDegree: number;
 }
 
 /** Returns true when the first `lengthM` of `ray` cross a wall of `rings` or lie inside them. */
@@ -24,8 +23,8 @@ function doesRayMeetRings(
   rings: readonly Ring[],
   lengthM: number,
 ): boolean {
-  const { lat, lon, east, north, metersPerLonDegree } = ray;
-  const leftPerLat = east * METERS_PER_DEGREE;
+  const { lat, lon, east, north, metersPerLatDegree, metersPerLonDegree } = ray;
+  const leftPerLat = east * metersPerLatDegree;
   const leftPerLon = -north * metersPerLonDegree;
   const rayLeftM = lat * leftPerLat + lon * leftPerLon;
   let isInside = false;
@@ -43,7 +42,7 @@ function doesRayMeetRings(
         const crossingLon =
           ring[index + 1] + fraction * (ring[index - 1] - ring[index + 1]);
         const crossingM =
-          (crossingLat - lat) * METERS_PER_DEGREE * north +
+          (crossingLat - lat) * metersPerLatDegree * north +
           (crossingLon - lon) * metersPerLonDegree * east;
         if (crossingM > lengthM) {
           isInside = !isInside;
@@ -63,7 +62,15 @@ export function isRayBlockedInCell(
   casters: readonly ShadowCaster[],
   entryM: number,
 ): boolean {
-  const { lat, lon, east, north, slope, metersPerLonDegree } = ray;
+  const {
+    lat,
+    lon,
+    east,
+    north,
+    slope,
+    metersPerLatDegree,
+    metersPerLonDegree,
+  } = ray;
   const entryHeightM = entryM * slope;
   for (let index = 0; index < casters.length; index++) {
     const caster = casters[index];
@@ -72,7 +79,7 @@ export function isRayBlockedInCell(
     }
     const { radiusM } = caster;
     const eastM = (caster.centerLon - lon) * metersPerLonDegree;
-    const northM = (caster.centerLat - lat) * METERS_PER_DEGREE;
+    const northM = (caster.centerLat - lat) * metersPerLatDegree;
     const leftM = northM * east - eastM * north;
     if (leftM > radiusM || leftM < -radiusM) {
       continue;
