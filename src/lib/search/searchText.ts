@@ -2,13 +2,9 @@
 export const MAX_SEARCH_TEXT_LENGTH = 120;
 const MIN_SEARCH_TEXT_LENGTH = 2;
 
-/** Half of a surrogate pair, on which `encodeURIComponent` throws. */
-const LONE_SURROGATE = /^[\ud800-\udfff]$/;
-
 /** Collapses whitespace, composes accents, and cuts at MAX_SEARCH_TEXT_LENGTH code points. */
 export function normalizeSearchText(typedText: string): string {
   return Array.from(typedText.normalize('NFC').replace(/\s+/g, ' ').trim())
-    .filter(codePoint => !LONE_SURROGATE.test(codePoint))
     .slice(0, MAX_SEARCH_TEXT_LENGTH)
     .join('')
     .trim();

@@ -1,0 +1,18 @@
+import { useState } from 'react';
+import { useControllers } from '../../hooks/useControllers';
+import { getDistanceM, type LatLon } from '../../lib/geo/coordinates';
+
+/**
+ * Returns a function that measures from the start of the next route, or gives
+ * undefined without one. The start is read once, so GPS jitter changes no row.
+ */
+export function useDistanceFromStart() {
+  const { location, routePlanner } = useControllers();
+  const [origin] = useState((): LatLon | null => {
+    const { fix } = location.store.getState();
+    const { start } = routePlanner.store.getState();
+    return start?.position ?? (fix && [fix.lat, fix.lon]);
+  });
+  return (position: LatLon) =>
+    origin === null ? undefined : getDistanceM(origin, position);
+}
