@@ -1,5 +1,127 @@
-import { ScreenHeader } from '../components/common/ScreenHeader';
+import { usePreventRemove } from '@react-navigation/native';
+import Pointer from 'lucide-react-native/icons/pointer';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { Button } from '../components/common/Button';
+import { MapStatus } from '../components/map/MapStatus';
+import { StatusPill } from '../components/map/StatusPill';
+import { DepartureSlider } from '../components/routes/DepartureSlider';
+import { DirectionsList } from '../components/routes/DirectionsList';
+import { RouteMainButton } from '../components/routes/RouteMainButton';
+import { RouteMap } from '../components/routes/RouteMap';
+import { RouteSheet } from '../components/routes/RouteSheet';
+import { RouteSheetContent } from '../components/routes/RouteSheetContent';
+import { RouteSheetTitle } from '../components/routes/RouteSheetTitle';
+import {
+  RouteTopControls,
+  TOP_CONTROLS_HEIGHT,
+} from '../components/routes/RouteTopControls';
+import { useSheetLayout } from '../components/routes/useSheetLayout';
+import { getSelectedRoute } from '../controllers/routes/routePlannerState';
+import { useControllers } from '../hooks/useControllers';
+import type { LatLon } from '../lib/geo/coordinates';
+import type { StackScreenProps } from '../navigation/routes';
+import type { BaseMapStatus } from '../services/MapRenderer';
 
-export function RouteOptionsScreen() {
-  return <ScreenHeader title="RouteOptions" />;
+type Mode = 'compare' | 'directions' | 'pickStart';
+
+export function RouteOptionsScreen({
+  navigation,
+}: StackScreenProps<'RouteOptions'>) {
+  const { t } = useTranslation();
+  const { routePlanner } = useControllers();
+  const plan = useStore(routePlanner.store);
+  const { destination, status } = plan;
+  const route = getSelectedRoute(plan);
+  const [mode, setMode] = useState<Mode>('compare');
+  const [baseMapStatus, setBaseMapStatus] = useState<BaseMapStatus>('ready');
+  const topInset = useSafeAreaInsets().top + TOP_CONTROLS_HEIGHT;
+  const sheet = useSheetLayout({
+    topInset,
+    isCollapsible: route !== null || status === 'loading',
+  });
+  const isPickingStart =
+    mode === 'pickStart' || status === 'needsStart' || status === 'locating';
+  const steps = mode === 'directions' && route?.steps;
+
+  useEffect(() => routePlanner.clear, [routePlanner]);
+  usePreventRemove(mode !== 'compare', () => setMode('compare'));
+
+  function openSearch(target: 'destination' | 'start'): void {
+    setMode('compare');
+    navigation.navigate('Search', { target });
+  }
+
+  function dropPin(position: LatLon): void {
+    setMode('compare');
+    if (isPickingStart) {
+      routePlanner.dropStartPin(position, t('map.droppedPin'));
+    } else {
+      routePlanner.dropPin(position, t('map.droppedPin'));
+    }
+  }
+
+  function showDirections(): void {
+    setMode('directions');
+    sheet.setIsCollapsed(false);
+  }
+
+  if (destination === null) {
+    return null;
+  }
+  return (
+    <View style={styles.screen}>
+      <RouteMap
+        destination={destination.position}
+        topInset={topInset}
+        sheet={sheet}
+        onLongPress={dropPin}
+        onStatusChange={setBaseMapStatus}
+      />
+      <RouteTopControls onBack={navigation.goBack}>
+        {isPickingStart ? (
+          <StatusPill icon={Pointer} label={t('routes.from.hint')} />
+        ) : (
+          <MapStatus baseMapStatus={baseMapStatus} />
+        )}
+      </RouteTopControls>
+      <RouteSheet
+        layout={sheet}
+        header={<RouteSheetTitle name={destination.name} />}
+        footer={
+          steps ? (
+            <Button
+              variant="secondary"
+              label={t('routes.hideDirections')}
+              onPress={() => setMode('compare')}
+            />
+          ) : (
+            <>
+              {(route !== null || status === 'loading') && <DepartureSlider />}
+              <RouteMainButton
+                onShowDirections={showDirections}
+                onSearch={openSearch}
+                onClose={navigation.goBack}
+              />
+            </>
+          )
+        }
+      >
+        {steps ? (
+          <DirectionsList steps={steps} />
+        ) : (
+          <RouteSheetContent
+            sheet={sheet}
+            onSearchStart={() => openSearch('start')}
+            onPickStartOnMap={() => setMode('pickStart')}
+          />
+        )}
+      </RouteSheet>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -1,5 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { createStylesHook, useTheme } from '../../styles/theme';
 import { FLOATING_SHADOW, radii, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
@@ -16,8 +17,13 @@ export function SearchButton({ onPress }: { onPress(): void }) {
       onPress={() => onPress()}
       style={styles.field}
     >
-      <Search size={21} color={colors.foregroundMuted} />
-      <AppText color="foregroundMuted">{t('map.search')}</AppText>
+      <Search size={22} color={colors.primary} />
+      <View style={styles.text}>
+        <AppText variant="bodyStrong">{t('map.search')}</AppText>
+        <AppText variant="footnote" color="foregroundMuted" numberOfLines={1}>
+          {t('map.searchHint')}
+        </AppText>
+      </View>
     </Touchable>
   );
 }
@@ -27,10 +33,11 @@ const useStyles = createStylesHook(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    minHeight: 52,
+    paddingVertical: spacing.sm,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
     boxShadow: FLOATING_SHADOW,
   },
+  text: { flex: 1 },
 }));

@@ -4,9 +4,9 @@ import type { Theme } from '../../styles/theme';
 const MAP_COLORS = {
   light: {
     shadow: '#34437F',
-    shadowOpacity: 0.34,
-    roof: '#EAE1CF',
-    roofOutline: '#D3C7B0',
+    shadowOpacity: 0.4,
+    roof: '#E9DFCB',
+    roofOutline: '#D6CAB3',
     night: '#1B2358',
     nightOpacity: 0.42,
     casing: '#FFFFFF',
@@ -14,15 +14,15 @@ const MAP_COLORS = {
     walkedRoute: '#BFC1CF',
   },
   dark: {
-    shadow: '#070919',
-    shadowOpacity: 0.62,
-    roof: '#2B2F4F',
-    roofOutline: '#414670',
+    shadow: '#0B0F2E',
+    shadowOpacity: 0.66,
+    roof: '#3D4161',
+    roofOutline: '#4D5175',
     night: '#070919',
-    nightOpacity: 0.5,
+    nightOpacity: 0.4,
     casing: '#12152A',
-    otherRoute: '#A3A6BD',
-    walkedRoute: '#6B6F8C',
+    otherRoute: '#B9BBCD',
+    walkedRoute: '#8B8EA6',
   },
 };
 

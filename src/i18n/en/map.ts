@@ -2,6 +2,7 @@ export const map = {
   search: 'Where to?',
   searchHint: 'Search, or touch and hold the map',
   goalLabel: 'Route goal',
+  dataCredit: '© OpenStreetMap contributors',
   droppedPin: 'Dropped pin',
   recenter: 'Centre on my position',
   changeCity: 'Change city, now {{cityName}}',
