@@ -1,5 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
-import { View } from 'react-native';
+import { Fragment, useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 import { getBoundingBox, offsetPosition } from '../../src/lib/geo/coordinates';
 import type {
@@ -62,6 +61,6 @@ export function createFakeMapRenderer({
     useSimulatedBaseMapStatus(network, props);
     const reportViewport = useEffectEvent(onViewportChange);
     useEffect(() => reportViewport(getViewport(camera.target)), [camera]);
-    return markers.map(({ id, view }) => <View key={id}>{view}</View>);
+    return markers.map(({ id, view }) => <Fragment key={id}>{view}</Fragment>);
   };
 }
