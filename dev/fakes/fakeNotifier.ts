@@ -9,7 +9,7 @@ export const NOTIFICATION_PERMISSIONS = [
   'denied',
 ] as const;
 
-type NotificationPermission = (typeof NOTIFICATION_PERMISSIONS)[number];
+export type NotificationPermission = (typeof NOTIFICATION_PERMISSIONS)[number];
 
 interface NotifierState {
   permission: NotificationPermission;

@@ -1,5 +1,7 @@
 import type { LocationAccess } from '../../src/services/location';
 import type { FakeServices } from '../fakes/createFakeServices';
+import type { StoreAccount } from '../fakes/fakeBilling';
+import type { NotificationPermission } from '../fakes/fakeNotifier';
 
 const STATE_KEY = 'previewSession';
 const DATABASE_CACHE_NAME = 'preview';
@@ -10,6 +12,8 @@ interface SavedState {
   cityName: string;
   nowMs: number;
   access: LocationAccess;
+  notificationPermission: NotificationPermission;
+  storeAccount: StoreAccount;
   entries: [string, string][];
 }
 
@@ -40,6 +44,8 @@ export function restoreSession(
 ): void {
   services.clock.setNowMs(session.nowMs);
   services.permissions.setAccess(session.access);
+  services.notifier.setPermission(session.notificationPermission);
+  services.billing.store.setState({ account: session.storeAccount });
   for (const [key, value] of session.entries) {
     services.keyValueStore.entries.set(key, value);
   }
@@ -52,6 +58,8 @@ export function startSavingSession(services: FakeServices): void {
       cityName: services.city.name,
       nowMs: services.clock.getNowMs(),
       access: services.permissions.store.getState().access,
+      notificationPermission: services.notifier.store.getState().permission,
+      storeAccount: services.billing.store.getState().account,
       entries: [...services.keyValueStore.entries],
     };
     localStorage.setItem(STATE_KEY, JSON.stringify(state));

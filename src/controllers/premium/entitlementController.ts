@@ -19,9 +19,6 @@ export interface EntitlementState {
   isPremium: boolean;
 }
 
-export type PurchaseOutcome = PurchaseResult['status'] | 'failed';
-export type RestoreOutcome = 'restored' | 'nothingToRestore' | 'failed';
-
 interface Dependencies {
   billing: Billing;
   deviceStatus: DeviceStatusController;
@@ -62,25 +59,17 @@ export async function createEntitlementController({
   }
 
   /** Has no timeout, because the purchase sheet waits for the walker. */
-  async function purchase(plan: Plan): Promise<PurchaseOutcome> {
-    try {
-      const result = await billing.purchase(plan);
-      if (result.status === 'purchased') {
-        await applyEntitlement(result.entitlement);
-      }
-      return result.status;
-    } catch {
-      return 'failed';
+  async function purchase(plan: Plan): Promise<PurchaseResult['status']> {
+    const result = await billing.purchase(plan);
+    if (result.status === 'purchased') {
+      await applyEntitlement(result.entitlement);
     }
+    return result.status;
   }
 
-  async function restore(): Promise<RestoreOutcome> {
-    try {
-      await applyEntitlement(await callWithTimeout(() => billing.restore()));
-      return store.getState().isPremium ? 'restored' : 'nothingToRestore';
-    } catch {
-      return 'failed';
-    }
+  async function restore(): Promise<'restored' | 'nothingToRestore'> {
+    await applyEntitlement(await callWithTimeout(() => billing.restore()));
+    return store.getState().isPremium ? 'restored' : 'nothingToRestore';
   }
 
   deviceStatus.store.subscribe((status, previousStatus) => {

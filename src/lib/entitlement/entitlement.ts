@@ -32,3 +32,13 @@ export function isPremiumAt(entitlement: Entitlement, nowMs: number): boolean {
     state !== 'grace' && expiresAt !== null && nowMs >= expiresAt;
   return premium && !isStale && !hasExpired;
 }
+
+/** 'unverified': the cached subscription has lapsed and the store has not said why. */
+export type SubscriptionStatus = Entitlement['state'] | 'unverified';
+
+export function getSubscriptionStatus(
+  entitlement: Entitlement,
+  isPremium: boolean,
+): SubscriptionStatus {
+  return entitlement.premium && !isPremium ? 'unverified' : entitlement.state;
+}

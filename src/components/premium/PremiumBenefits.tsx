@@ -1,0 +1,95 @@
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  PREMIUM_PET_TYPES,
+  PREMIUM_THEME_IDS,
+} from '../../lib/entitlement/premiumChoices';
+import { SPECIES_CATALOG } from '../../lib/island/species';
+import { createStylesHook } from '../../styles/theme';
+import { radii, spacing } from '../../styles/tokens';
+import { PetPortrait } from '../art/PetPortrait';
+import { PlantPortrait } from '../art/PlantPortrait';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { ThemePreview } from './ThemePreview';
+
+const PREVIEW_SIZE = 44;
+const PREMIUM_SPECIES = SPECIES_CATALOG.filter(species => species.premium);
+const FEATURED_SPECIES_IDS = ['cherry', 'birdOfParadise', 'lemon'] as const;
+
+interface RowProps extends PropsWithChildren {
+  benefit: 'plants' | 'themes' | 'pets';
+  count: number;
+}
+
+function BenefitRow({ benefit, count, children }: RowProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View accessible style={styles.row}>
+      <View style={styles.text}>
+        <AppText variant="bodyStrong">
+          {t(`premium.benefits.${benefit}.title`, { count })}
+        </AppText>
+        <AppText variant="footnote" color="foregroundMuted">
+          {t(`premium.benefits.${benefit}.body`)}
+        </AppText>
+      </View>
+      <View style={styles.previews}>{children}</View>
+    </View>
+  );
+}
+
+export function PremiumBenefits() {
+  const styles = useStyles();
+  return (
+    <Card style={styles.card}>
+      <BenefitRow benefit="plants" count={PREMIUM_SPECIES.length}>
+        {FEATURED_SPECIES_IDS.map(id => (
+          <View key={id} style={styles.preview}>
+            <PlantPortrait
+              speciesId={id}
+              stage="blooming"
+              size={PREVIEW_SIZE - 4}
+            />
+          </View>
+        ))}
+      </BenefitRow>
+      <BenefitRow benefit="themes" count={PREMIUM_THEME_IDS.length}>
+        {PREMIUM_THEME_IDS.map(themeId => (
+          <View key={themeId} style={styles.preview}>
+            <ThemePreview themeId={themeId} islandWidth={PREVIEW_SIZE - 8} />
+          </View>
+        ))}
+      </BenefitRow>
+      <BenefitRow benefit="pets" count={PREMIUM_PET_TYPES.length}>
+        {PREMIUM_PET_TYPES.map(petType => (
+          <View key={petType} style={styles.preview}>
+            <PetPortrait
+              petType={petType}
+              mood="calm"
+              size={PREVIEW_SIZE - 2}
+            />
+          </View>
+        ))}
+      </BenefitRow>
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  card: { gap: spacing.md, padding: spacing.md, paddingLeft: spacing.lg },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1 },
+  previews: { flexDirection: 'row', gap: spacing.xs },
+  preview: {
+    width: PREVIEW_SIZE,
+    height: PREVIEW_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.small,
+    backgroundColor: colors.surfaceMuted,
+  },
+}));

@@ -1,0 +1,67 @@
+import { settingsSchema } from '../../lib/settings/settings';
+import type { Database } from '../../services/Database';
+import type { KeyValueStore } from '../../services/device';
+import { deleteAllRows } from '../../storage/deleteAllRows';
+import { writeEntitlement } from '../../storage/entitlementRepository';
+import { generateUuid } from '../../storage/generateUuid';
+import type { GoalController } from '../core/goalController';
+import type { ProgressController } from '../core/progressController';
+import type { SettingsController } from '../core/settingsController';
+import type { EntitlementController } from '../premium/entitlementController';
+import type { ReminderController } from './reminderController';
+
+/** A controller that holds the walker's data in memory, or has work that stores it. */
+export interface Resettable {
+  reset(): unknown;
+}
+
+interface Dependencies {
+  database: Database;
+  entitlement: EntitlementController;
+  goalSwitch: GoalController;
+  keyValueStore: KeyValueStore;
+  progress: ProgressController;
+  reminder: ReminderController;
+  /** In the order in which to reset them. */
+  resettables: readonly Resettable[];
+  settings: SettingsController;
+}
+
+export function createDeletionController({
+  database,
+  entitlement,
+  goalSwitch,
+  keyValueStore,
+  progress,
+  reminder,
+  resettables,
+  settings,
+}: Dependencies) {
+  async function resetKeyValueStore(): Promise<void> {
+    const defaultSettings = settingsSchema.parse({
+      hasCompletedFirstLaunch: true,
+      installId: await generateUuid(database),
+    });
+    await keyValueStore.clear();
+    await settings.update(defaultSettings);
+    goalSwitch.setGoal(defaultSettings.defaultGoal);
+    // The subscription belongs to the store account, and must also hold offline.
+    await writeEntitlement(
+      keyValueStore,
+      entitlement.store.getState().entitlement,
+    );
+  }
+
+  /** Every step can be repeated, so calling it again after a failure finishes the job. */
+  async function deleteAllData(): Promise<void> {
+    for (const controller of resettables) {
+      await controller.reset();
+    }
+    await deleteAllRows(database);
+    await progress.reload();
+    await reminder.setEnabled(false);
+    await resetKeyValueStore();
+  }
+
+  return { deleteAllData };
+}
