@@ -28,6 +28,7 @@ export interface FakeEnvironment {
   appLifecycle: FakeAppLifecycle;
   city: City;
   clock: FakeClock;
+  database: SqlJsDatabase;
   network: FakeNetwork;
   permissions: FakePermissions;
 }
@@ -57,13 +58,14 @@ export function createFakeServices({
     appLifecycle: createFakeAppLifecycle(),
     city,
     clock: createFakeClock(getSolarTimeMs(city, AFTERNOON_SOLAR_HOUR)),
+    database,
     network: createFakeNetwork(),
     permissions: createFakePermissions(),
   };
   const services = {
     appInfo: { version },
     appLifecycle: environment.appLifecycle,
-    backgroundTracking: createFakeBackgroundTracking(environment),
+    backgroundTracking: createFakeBackgroundTracking(),
     billing: createFakeBilling(environment),
     buildings: createFakeBuildings(environment),
     clock: environment.clock,
@@ -80,7 +82,7 @@ export function createFakeServices({
     streets: createFakeStreets(environment),
     weather: createFakeWeather(environment),
   } satisfies AppServices;
-  return { ...environment, ...services, database };
+  return { ...environment, ...services };
 }
 
 export type FakeServices = ReturnType<typeof createFakeServices>;

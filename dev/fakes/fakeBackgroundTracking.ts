@@ -1,12 +1,37 @@
-import type { BackgroundTracking } from '../../src/services/location';
-import type { FakeEnvironment } from './createFakeServices';
+import { createStore } from 'zustand/vanilla';
+import type {
+  BackgroundTracking,
+  TrackingNotification,
+} from '../../src/services/location';
 
-export function createFakeBackgroundTracking(
-  _environment: FakeEnvironment,
-): BackgroundTracking {
+interface TrackingState {
+  isAllowed: boolean;
+  /** Null unless tracking is started. */
+  notification: TrackingNotification | null;
+}
+
+export function createFakeBackgroundTracking() {
+  const store = createStore<TrackingState>(() => ({
+    isAllowed: true,
+    notification: null,
+  }));
+  const backgroundTracking: BackgroundTracking = {
+    async start(notification) {
+      const { isAllowed } = store.getState();
+      store.setState({ notification: isAllowed ? notification : null });
+      return isAllowed;
+    },
+    async update(notification) {
+      if (store.getState().notification !== null) {
+        store.setState({ notification });
+      }
+    },
+    stop: async () => store.setState({ notification: null }),
+  };
   return {
-    start: async () => true,
-    update: async () => {},
-    stop: async () => {},
+    ...backgroundTracking,
+    store,
+    /** Applies from the next start. */
+    setAllowed: (isAllowed: boolean) => store.setState({ isAllowed }),
   };
 }

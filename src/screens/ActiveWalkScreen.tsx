@@ -1,5 +1,73 @@
-import { ScreenHeader } from '../components/common/ScreenHeader';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { EarningStatus } from '../components/walk/EarningStatus';
+import { GuidanceBanner } from '../components/walk/GuidanceBanner';
+import { InterruptedWalkDialog } from '../components/walk/WalkDialogs';
+import { WalkMap } from '../components/walk/WalkMap';
+import { WalkPanel } from '../components/walk/WalkPanel';
+import { WalkPrompt } from '../components/walk/WalkPrompt';
+import { useControllers } from '../hooks/useControllers';
+import type { StackScreenProps } from '../navigation/routes';
+import { spacing } from '../styles/tokens';
 
-export function ActiveWalkScreen() {
-  return <ScreenHeader title="ActiveWalk" />;
+const MAX_COMPACT_HEIGHT = 700;
+
+export function ActiveWalkScreen({
+  navigation,
+}: StackScreenProps<'ActiveWalk'>) {
+  const insets = useSafeAreaInsets();
+  const isCompact = useSafeAreaFrame().height <= MAX_COMPACT_HEIGHT;
+  const { walkTracker } = useControllers();
+  const walk = useStore(walkTracker.store, state => state.walk);
+  const [topHeight, setTopHeight] = useState(0);
+  const [bottomHeight, setBottomHeight] = useState(0);
+  if (walk === null) {
+    // useWalkNavigation replaces this screen with the summary.
+    return null;
+  }
+  const leaveScreen = () => navigation.popTo('Tabs', { screen: 'Map' });
+
+  return (
+    <View style={styles.screen}>
+      <WalkMap walk={walk} topInset={topHeight} bottomInset={bottomHeight} />
+      <View
+        style={[styles.top, { paddingTop: insets.top + spacing.sm }]}
+        onLayout={event => setTopHeight(event.nativeEvent.layout.height)}
+      >
+        <GuidanceBanner walk={walk} isCompact={isCompact} />
+        {walk.phase === 'tracking' && <EarningStatus walk={walk} />}
+      </View>
+      <View
+        style={styles.bottom}
+        onLayout={event => setBottomHeight(event.nativeEvent.layout.height)}
+      >
+        <WalkPrompt walk={walk} />
+        <WalkPanel walk={walk} isCompact={isCompact} onLeave={leaveScreen} />
+      </View>
+      {walk.phase === 'interrupted' && (
+        <InterruptedWalkDialog walk={walk} onLeave={leaveScreen} />
+      )}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  top: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+  bottom: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,3 +1,4 @@
+import type { LocalDate } from '../lib/time/localDate';
 import type { Walk } from '../lib/walk/walk';
 import type { SqlExecutor } from '../services/Database';
 
@@ -31,4 +32,53 @@ export async function readLastWalkEndMs(
     "SELECT max(endedAt) AS endedAt FROM walks WHERE status = 'completed'",
   );
   return endedAt;
+}
+
+export async function readWalk(
+  executor: SqlExecutor,
+  walkId: string,
+): Promise<Walk | null> {
+  const [walk] = await executor.execute<Walk>(
+    'SELECT * FROM walks WHERE id = ?',
+    [walkId],
+  );
+  return walk ?? null;
+}
+
+export async function updateWalk(
+  executor: SqlExecutor,
+  walkId: string,
+  changes: Partial<Omit<Walk, 'id'>>,
+): Promise<void> {
+  const assignments = Object.keys(changes).map(column => `${column} = ?`);
+  await executor.execute(
+    `UPDATE walks SET ${assignments.join()} WHERE id = ?`,
+    [...Object.values(changes), walkId],
+  );
+}
+
+export async function sumRaysOnDate(
+  executor: SqlExecutor,
+  localDate: LocalDate,
+): Promise<number> {
+  const [{ rayCount }] = await executor.execute<{ rayCount: number }>(
+    `SELECT total(raysEarned) AS rayCount FROM walks
+     WHERE status = 'completed' AND localDate = ?`,
+    [localDate],
+  );
+  return rayCount;
+}
+
+/** Returns the active and completed walks that have no weather field, newest first. */
+export function listWalksWithoutWeather(
+  executor: SqlExecutor,
+  startedSinceMs: number,
+): Promise<Walk[]> {
+  return executor.execute<Walk>(
+    `SELECT * FROM walks
+     WHERE status != 'discarded' AND startedAt >= ?
+       AND coalesce(weatherTempC, weatherCondition, cloudCoverPct) IS NULL
+     ORDER BY startedAt DESC`,
+    [startedSinceMs],
+  );
 }

@@ -71,6 +71,10 @@ export async function createLocationController({
   }
 
   function applyAccess(access: LocationAccess): LocationAccess {
+    if (access !== store.getState().access) {
+      // A watch keeps the precision that it started with, and never retries a failed start.
+      stopWatch();
+    }
     store.setState(
       isLocationGranted(access) ? { access } : { access, fix: null },
     );

@@ -37,7 +37,8 @@ export const WALK_TABLES = [
     routeJson TEXT NOT NULL
   )`,
   `CREATE TABLE unreadSummaries (
-    walkId TEXT PRIMARY KEY REFERENCES walks (id) ON DELETE CASCADE
+    walkId TEXT PRIMARY KEY REFERENCES walks (id) ON DELETE CASCADE,
+    isAutomatic INTEGER NOT NULL
   )`,
   `CREATE TABLE wallet (
     id INTEGER PRIMARY KEY CHECK (id = 1),

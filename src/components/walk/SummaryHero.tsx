@@ -1,0 +1,134 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, {
+  Circle,
+  Defs,
+  LinearGradient,
+  Rect,
+  Stop,
+} from 'react-native-svg';
+import { useCountUp } from '../../hooks/useCountUp';
+import { useAppliedPetType } from '../../hooks/usePremium';
+import { formatMinutes } from '../../i18n/formatters';
+import type { Mood } from '../../lib/island/pets';
+import { MINUTE_MS } from '../../lib/time/durations';
+import { MIN_WALK_DURATION_MS } from '../../lib/walk/rays';
+import { isOvercastWalk, type Walk } from '../../lib/walk/walk';
+import { useTheme } from '../../styles/theme';
+import { spacing } from '../../styles/tokens';
+import { PetPortrait } from '../art/PetPortrait';
+import { AppText } from '../common/AppText';
+
+const TINT_OPACITY = { light: 0.42, dark: 0.24 };
+const HALO_OPACITY = { light: 0.42, dark: 0.06 };
+const PET_SHARE_OF_HALO = 0.84;
+
+/** Returns the walk's goal if it mostly met it, and 'plain' where the words would overclaim. */
+function getCharacter(walk: Walk) {
+  const { goal, sunSeconds, shadeSeconds } = walk;
+  if (goal === 'sun') {
+    return sunSeconds > shadeSeconds && !isOvercastWalk(walk) ? 'sun' : 'plain';
+  }
+  return shadeSeconds > sunSeconds ? 'shade' : 'plain';
+}
+
+function getMood({ raysEarned, goal }: Walk): Mood {
+  if (raysEarned === 0) {
+    return 'calm';
+  }
+  return goal === 'sun' ? 'bouncy' : 'bright';
+}
+
+/** Tints the top of the screen in the colour of what the walk earned. */
+export function SummaryBackdrop({ walk }: { walk: Walk }) {
+  const { colors, colorScheme } = useTheme();
+  const hasRays = walk.raysEarned > 0;
+  const color = hasRays ? colors[walk.goal] : colors.primary;
+  const opacity =
+    TINT_OPACITY[colorScheme] * (hasRays && walk.goal === 'sun' ? 1 : 0.6);
+  return (
+    <Svg width="100%" height="55%" style={styles.backdrop}>
+      <Defs>
+        <LinearGradient id="summaryTint" x1="0" y1="0" x2="0" y2="1">
+          <Stop offset="0" stopColor={color} stopOpacity={opacity} />
+          <Stop offset="1" stopColor={color} stopOpacity={0} />
+        </LinearGradient>
+      </Defs>
+      <Rect width="100%" height="100%" fill="url(#summaryTint)" />
+    </Svg>
+  );
+}
+
+function RayCount({ rays }: { rays: number }) {
+  const { t } = useTranslation();
+  const shownRays = useCountUp(rays, 0);
+  return (
+    <AppText
+      role="heading"
+      aria-label={t('walk.summary.rays', { count: rays })}
+      variant="display"
+      isCentered
+    >
+      {t('walk.summary.rays', { count: shownRays })}
+    </AppText>
+  );
+}
+
+/** The pet, the rays and one line about the walk. */
+export function SummaryHero({ walk, size }: { walk: Walk; size: number }) {
+  const { t } = useTranslation();
+  const { colorScheme } = useTheme();
+  const petType = useAppliedPetType();
+  const isTooShort = walk.status === 'discarded';
+  return (
+    <View style={styles.hero}>
+      <View style={[styles.portrait, { width: size, height: size }]}>
+        <Svg width={size} height={size} viewBox="0 0 2 2" style={styles.halo}>
+          {[1, 0.74].map(radius => (
+            <Circle
+              key={radius}
+              cx={1}
+              cy={1}
+              r={radius}
+              fill="#FFFFFF"
+              opacity={HALO_OPACITY[colorScheme]}
+            />
+          ))}
+        </Svg>
+        <View>
+          <PetPortrait
+            petType={petType}
+            mood={getMood(walk)}
+            size={size * PET_SHARE_OF_HALO}
+          />
+        </View>
+      </View>
+      {walk.raysEarned > 0 ? (
+        <RayCount rays={walk.raysEarned} />
+      ) : (
+        <AppText role="heading" variant="title" isCentered style={styles.title}>
+          {t(
+            isTooShort ? 'walk.summary.tooShort.title' : 'walk.summary.noRays',
+          )}
+        </AppText>
+      )}
+      <AppText color="foregroundMuted" isCentered>
+        {isTooShort
+          ? t('walk.summary.tooShort.body', {
+              duration: formatMinutes(MIN_WALK_DURATION_MS / MINUTE_MS),
+            })
+          : t(`walk.summary.subtitle.${getCharacter(walk)}`, {
+              destination: walk.destLabel,
+            })}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { position: 'absolute' },
+  hero: { alignItems: 'center', paddingHorizontal: spacing.lg },
+  portrait: { alignItems: 'center', justifyContent: 'center' },
+  halo: { position: 'absolute' },
+  title: { marginTop: spacing.md, marginBottom: spacing.xs },
+});

@@ -1,0 +1,134 @@
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import Route from 'lucide-react-native/icons/route';
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import type { ActiveWalk } from '../../controllers/walk/walkTrackerState';
+import { useControllers } from '../../hooks/useControllers';
+import { formatMinutes } from '../../i18n/formatters';
+import type { Goal } from '../../lib/sun/goal';
+import { MINUTE_MS } from '../../lib/time/durations';
+import type { RouteOffer } from '../../lib/walk/routeOffer';
+import { spacing } from '../../styles/tokens';
+import { GOAL_APPEARANCE } from '../common/GoalSwitch';
+import { Notice } from '../common/Notice';
+
+function PromptNotice(props: ComponentProps<typeof Notice>) {
+  return <Notice {...props} isFloating style={styles.notice} />;
+}
+
+function SaveFailureNotice({ failure }: { failure: 'endFailed' | 'unsaved' }) {
+  const { t } = useTranslation();
+  const { walkTracker } = useControllers();
+  return (
+    <PromptNotice
+      icon={HardDrive}
+      tone="error"
+      title={t(`walk.${failure}.title`)}
+      body={t(`walk.${failure}.body`)}
+      action={{
+        label: t('common.retry'),
+        onPress:
+          failure === 'endFailed' ? walkTracker.endWalk : walkTracker.retrySave,
+      }}
+    />
+  );
+}
+
+function PausedNotice({ pausedMs }: { pausedMs: number }) {
+  const { t } = useTranslation();
+  const { backgroundWalk } = useControllers();
+  const duration =
+    pausedMs < MINUTE_MS
+      ? t('walk.paused.underAMinute')
+      : formatMinutes(Math.round(pausedMs / MINUTE_MS));
+  return (
+    <PromptNotice
+      icon={CirclePause}
+      title={t('walk.paused.title', { duration })}
+      body={t('walk.paused.body')}
+      onDismiss={backgroundWalk.dismissPause}
+    />
+  );
+}
+
+function RerouteNotice() {
+  const { t } = useTranslation();
+  const { routeAdvisor } = useControllers();
+  const { isRerouting, rerouteFailure } = useStore(routeAdvisor.store);
+  if (isRerouting) {
+    return <PromptNotice icon={Route} title={t('walk.offRoute.searching')} />;
+  }
+  const action = {
+    label: t(rerouteFailure ? 'common.retry' : 'walk.offRoute.action'),
+    onPress: routeAdvisor.reroute,
+  };
+  return (
+    <PromptNotice
+      icon={Route}
+      tone={rerouteFailure ? 'neutral' : 'positive'}
+      title={t(
+        rerouteFailure
+          ? `walk.offRoute.failure.${rerouteFailure}`
+          : 'walk.offRoute.prompt',
+      )}
+      action={rerouteFailure === 'notConfigured' ? undefined : action}
+    />
+  );
+}
+
+function OfferNotice({ offer, goal }: { offer: RouteOffer; goal: Goal }) {
+  const { t } = useTranslation();
+  const { routeAdvisor } = useControllers();
+  return (
+    <PromptNotice
+      icon={GOAL_APPEARANCE[goal].icon}
+      tone="positive"
+      title={t(`walk.offer.title.${goal}`)}
+      body={t(`walk.offer.body.${goal}`, {
+        percent: offer.goalPercent,
+        currentPercent: offer.currentGoalPercent,
+        time:
+          offer.extraMin > 0
+            ? t('walk.offer.longer', {
+                duration: formatMinutes(offer.extraMin),
+              })
+            : t('walk.offer.noLonger'),
+      })}
+      action={{
+        label: t('walk.offer.action'),
+        onPress: routeAdvisor.acceptOffer,
+      }}
+      onDismiss={routeAdvisor.dismissOffer}
+    />
+  );
+}
+
+/** Shows the most urgent of the messages that the walker can answer, or nothing. */
+export function WalkPrompt({ walk }: { walk: ActiveWalk }) {
+  const { backgroundWalk, routeAdvisor } = useControllers();
+  const pausedMs = useStore(backgroundWalk.store, state => state.pausedMs);
+  const offer = useStore(routeAdvisor.store, state => state.offer);
+  if (walk.phase === 'endFailed') {
+    return <SaveFailureNotice failure="endFailed" />;
+  }
+  if (walk.phase !== 'tracking') {
+    return null;
+  }
+  if (walk.hasUnsavedFixes) {
+    return <SaveFailureNotice failure="unsaved" />;
+  }
+  if (pausedMs !== null) {
+    return <PausedNotice pausedMs={pausedMs} />;
+  }
+  if (walk.guidance.status === 'offRoute') {
+    return <RerouteNotice />;
+  }
+  return offer && <OfferNotice offer={offer} goal={walk.goal} />;
+}
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+});
