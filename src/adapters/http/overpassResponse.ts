@@ -30,7 +30,9 @@ function isCompleteElement(element: OsmElement | null): boolean {
       return (
         Array.isArray(element.members) &&
         element.members.every(member =>
-          member.type === 'way' ? isCompleteGeometry(member.geometry) : true,
+          member?.type === 'way'
+            ? isCompleteGeometry(member.geometry)
+            : typeof member?.type === 'string',
         )
       );
     default:

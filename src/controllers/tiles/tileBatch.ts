@@ -13,6 +13,10 @@ interface Options {
   signal?: AbortSignal;
 }
 
+function createAbortError(): ServiceError {
+  return new ServiceError('cancelled', 'signal was aborted');
+}
+
 /**
  * Groups the tiles of one request. After a failure or an abort, the queued
  * downloads are skipped, while those under way finish and are cached for a retry.
@@ -24,10 +28,11 @@ export function createTileBatch({
   signal,
 }: Options) {
   let failure: { error: unknown } | null = null;
+  let hasRefreshFailed = false;
 
   function throwIfAborted(): void {
     if (signal?.aborted) {
-      throw new ServiceError('cancelled', 'signal was aborted');
+      throw createAbortError();
     }
   }
 
@@ -46,6 +51,27 @@ export function createTileBatch({
     return cache.downloadTile(address).catch(error => {
       failure = { error };
       throw error;
+    });
+  }
+
+  /** After a failure the stale tile stays in use, and a later request tries again. */
+  async function refreshTile<Tile>(
+    cache: TileCache<Tile>,
+    address: TileAddress,
+  ): Promise<void> {
+    if (!hasRefreshFailed && !signal?.aborted && connectivity.isOnline()) {
+      await cache.downloadTile(address).catch(() => (hasRefreshFailed = true));
+    }
+  }
+
+  /** Rejects as soon as `signal` aborts, without waiting for the downloads under way. */
+  function raceWithAbort<Result>(promise: Promise<Result>): Promise<Result> {
+    return new Promise((resolve, reject) => {
+      const handleAbort = () => reject(createAbortError());
+      signal?.addEventListener('abort', handleAbort);
+      promise
+        .then(resolve, reject)
+        .finally(() => signal?.removeEventListener('abort', handleAbort));
     });
   }
 
@@ -75,12 +101,12 @@ export function createTileBatch({
         download.catch(() => {});
         tiles.push(download);
       }
-      if (cached?.isStale && connectivity.isOnline()) {
-        // After a failed refresh the stale tile stays in use.
-        refreshQueue(() => cache.downloadTile(address)).catch(() => {});
+      if (cached?.isStale) {
+        refreshQueue(() => refreshTile(cache, address));
       }
     }
-    return Promise.all(tiles);
+    throwIfAborted();
+    return raceWithAbort(Promise.all(tiles));
   }
 
   return { loadTiles };

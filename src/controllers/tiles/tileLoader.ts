@@ -34,8 +34,8 @@ const DEFAULT_LIMITS: TileCacheLimits = {
 /** How far from a walk's path or position its exposure can be judged. */
 const WALK_MARGIN_M = 100;
 const WALK_LOOKAHEAD_MS = 2 * HOUR_MS;
-/** Fixes arrive every few seconds, too often to repeat a request that failed. */
-const WALK_RETRY_DELAY_MS = 30 * SECOND_MS;
+/** Fixes arrive every few seconds, too often to repeat a request that is slow or failed. */
+const WALK_REQUEST_INTERVAL_MS = 15 * SECOND_MS;
 
 interface Dependencies {
   buildings: Buildings;
@@ -72,7 +72,7 @@ export function createTileLoader(
   const pinnedKeys = new Set<string>();
   const buildingListeners = new Set<(tile: BuildingTile) => void>();
   let caches = createCaches();
-  let walkFailedAt = -Infinity;
+  let walkRequestedAt = -Infinity;
 
   function createCaches() {
     const cacheDependencies = { ...dependencies, limits, pinnedKeys };
@@ -136,11 +136,8 @@ export function createTileLoader(
 
   /** Never rejects: where a tile is missing, the exposure is 'unknown'. */
   async function loadWalkTiles(addresses: TileAddress[]): Promise<void> {
-    try {
-      await createBatch(planQueue).loadTiles(caches.buildings, addresses);
-    } catch {
-      walkFailedAt = clock.getNowMs();
-    }
+    const { loadTiles } = createBatch(planQueue);
+    await loadTiles(caches.buildings, addresses).catch(() => {});
   }
 
   /** Loads the buildings that can shade `path`, and keeps them cached until unpinPath. */
@@ -168,7 +165,11 @@ export function createTileLoader(
       WALK_MARGIN_M,
       nowMs,
     ).filter(address => !caches.buildings.getTileInMemory(address));
-    if (Math.abs(nowMs - walkFailedAt) >= WALK_RETRY_DELAY_MS) {
+    if (
+      missingAddresses.length > 0 &&
+      Math.abs(nowMs - walkRequestedAt) >= WALK_REQUEST_INTERVAL_MS
+    ) {
+      walkRequestedAt = nowMs;
       await loadWalkTiles(missingAddresses);
     } else {
       await Promise.all(missingAddresses.map(caches.buildings.readTile));

@@ -1,7 +1,9 @@
+import pLimit from 'p-limit';
 import { getTileKey, type TileAddress } from '../../lib/geo/tiles';
 import type { BuildingTile } from '../../lib/sun/buildingTile';
 import { getFacades, type Facade } from '../../lib/sun/facades';
 import { getRoofs, type Roof } from '../../lib/sun/roofs';
+import { getExposedWalls } from '../../lib/sun/walls';
 import {
   getServiceErrorKind,
   type ServiceErrorKind,
@@ -16,10 +18,15 @@ export interface TileDrawing {
   roofs: Roof[];
 }
 
+interface DrawingSource {
+  tile: BuildingTile;
+  toleranceM: number;
+}
+
 interface Slot {
   address: TileAddress;
   /** The input of the newest drawing, which may still be in preparation. */
-  source?: { tile: BuildingTile; toleranceM: number };
+  source?: DrawingSource;
   drawing?: TileDrawing;
 }
 
@@ -34,10 +41,21 @@ export function createViewportTiles(
   { lifetime, tileLoader, timeSlicer }: Dependencies,
   onChange: () => void,
 ) {
+  // One tile at a time, so that a plan's steps wait for one of these at most.
+  const preparationQueue = pLimit(1);
   let slots = new Map<string, Slot>();
   let toleranceM = 0;
   let failure: ServiceErrorKind | null = null;
   let loading = new AbortController();
+
+  async function createDrawing(source: DrawingSource): Promise<TileDrawing> {
+    const { runStep } = timeSlicer;
+    const walls = await runStep(() => getExposedWalls(source.tile));
+    return {
+      facades: await runStep(() => getFacades(walls, source.toleranceM)),
+      roofs: await runStep(() => getRoofs(source.tile, source.toleranceM)),
+    };
+  }
 
   async function prepareTile(tile: BuildingTile): Promise<void> {
     const key = getTileKey(tile.address);
@@ -51,14 +69,11 @@ export function createViewportTiles(
     const source = { tile, toleranceM };
     slot.source = source;
     const isCurrent = () => slots.get(key)?.source === source;
-    const facades = await timeSlicer.runStep(
-      () => isCurrent() && getFacades(tile, source.toleranceM),
+    const drawing = await preparationQueue(async () =>
+      isCurrent() ? createDrawing(source) : null,
     );
-    const roofs = await timeSlicer.runStep(
-      () => isCurrent() && getRoofs(tile, source.toleranceM),
-    );
-    if (facades && roofs && isCurrent()) {
-      slot.drawing = { facades, roofs };
+    if (drawing && isCurrent()) {
+      slot.drawing = drawing;
       onChange();
     }
   }

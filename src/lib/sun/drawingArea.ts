@@ -14,6 +14,7 @@ export interface DrawingArea {
 
 /** About 5 m per pixel on a phone, where a house's shadow is two pixels long. */
 const MAX_VIEWPORT_AREA_M2 = 9e6;
+const MAX_VIEWPORT_SIDE_M = 5000;
 /** Of the viewport's shorter side. Within this margin a moving camera needs no rebuild. */
 const MARGIN_FRACTION = 0.1;
 const DIAGONAL_PER_TOLERANCE = 2000;
@@ -26,7 +27,10 @@ export function getDrawingArea(
 ): DrawingArea | null {
   const scale = getDegreeScale(getBoxCenter(viewport)[0]);
   const { widthM, heightM } = getBoxSizeM(viewport, scale);
-  const isDrawable = widthM >= 0 && widthM * heightM <= MAX_VIEWPORT_AREA_M2;
+  const isDrawable =
+    Math.min(widthM, heightM) >= 0 &&
+    Math.max(widthM, heightM) <= MAX_VIEWPORT_SIDE_M &&
+    widthM * heightM <= MAX_VIEWPORT_AREA_M2;
   if (!isDrawable) {
     return null;
   }

@@ -4,9 +4,10 @@ import {
   getBoxCenter,
   type BoundingBox,
 } from '../geo/coordinates';
-import { STEPS_PER_DEGREE, type Facade } from './facades';
+import type { Facade } from './facades';
 import { getShadowLengthM, getSunwardStep } from './shadowReach';
 import { isDaylight, type SunPosition } from './sunPosition';
+import { STEPS_PER_DEGREE } from './walls';
 
 export type PolygonFeature = Feature<Polygon, null>;
 /** One feature per polygon: they overlap, which a MultiPolygon's members must not. */
