@@ -20,20 +20,6 @@ function getLineBox(line: readonly Position[]): BoundingBox {
   return getRingBox(ring);
 }
 
-/** Restarts a closed `line` at its westernmost position, a corner that simplification would keep anyway. */
-function restartAtCorner(line: readonly Position[]): Position[] {
-  let startIndex = 0;
-  line.forEach((position, index) => {
-    if (
-      (position[0] - line[startIndex][0] || position[1] - line[startIndex][1]) <
-      0
-    ) {
-      startIndex = index;
-    }
-  });
-  return line.slice(startIndex).concat(line.slice(1, startIndex + 1));
-}
-
 /** Merges linked `walls`, so that a row of houses casts one polygon instead of one per wall. */
 export function getFacades(
   walls: readonly Wall[],
@@ -57,12 +43,7 @@ export function getFacades(
       positions.push(wall.to.position);
       wall = wall.next;
     } while (wall && wall !== firstWall);
-    const isClosed = wall === firstWall;
-    const line = simplifyLine(
-      isClosed ? restartAtCorner(positions) : positions,
-      toleranceM,
-      scale,
-    );
+    const line = simplifyLine(positions, toleranceM, scale);
     facades.push({ heightM: firstWall.heightM, box: getLineBox(line), line });
   }
 

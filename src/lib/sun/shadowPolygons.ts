@@ -23,6 +23,10 @@ export function createPolygonFeature(
   };
 }
 
+function roundToStep(degrees: number): number {
+  return Math.round(degrees * STEPS_PER_DEGREE) / STEPS_PER_DEGREE;
+}
+
 /** Returns the area that `run` sweeps along the offset, counter-clockwise. */
 function sweepRun(
   run: readonly Position[],
@@ -33,10 +37,8 @@ function sweepRun(
   for (let index = 0; index < run.length; index++) {
     const position = run[index];
     ring.push([
-      Math.round((position[0] + lonOffset) * STEPS_PER_DEGREE) /
-        STEPS_PER_DEGREE,
-      Math.round((position[1] + latOffset) * STEPS_PER_DEGREE) /
-        STEPS_PER_DEGREE,
+      roundToStep(position[0] + lonOffset),
+      roundToStep(position[1] + latOffset),
     ]);
   }
   for (let index = run.length - 1; index >= 0; index--) {
@@ -89,8 +91,8 @@ export function getShadowPolygons(
   const polygons: PolygonFeature[] = [];
   facades.forEach(({ heightM, box, line }) => {
     const lengthM = getShadowLengthM(heightM, sun.elevationDeg);
-    const latOffset = -latPerM * lengthM;
-    const lonOffset = -lonPerM * lengthM;
+    const latOffset = roundToStep(-latPerM * lengthM);
+    const lonOffset = roundToStep(-lonPerM * lengthM);
     const shadowBox = {
       south: latOffset < 0 ? box.south + latOffset : box.south,
       west: lonOffset < 0 ? box.west + lonOffset : box.west,
