@@ -41,7 +41,7 @@ const LIGHT: Palette = {
   primarySoft: '#E6F4F1',
   background: '#FAF6EE',
   surface: '#FFFFFF',
-  surfaceMuted: '#F3EDE0',
+  surfaceMuted: '#F5F0E4',
   foreground: '#1E2340',
   foregroundMuted: '#62657A',
   border: '#EAE2D3',

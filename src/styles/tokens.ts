@@ -27,5 +27,6 @@ export const typography = {
   footnote: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16 },
 };
 
-/** Elevation of whatever floats over the map or the island. */
-export const FLOATING_SHADOW = '0 3px 14px rgba(18, 21, 42, 0.16)';
+/** Elevation of whatever floats over the map or the island. The ring shows in dark only. */
+export const FLOATING_SHADOW =
+  '0 0 0 1px rgba(255, 255, 255, 0.1), 0 3px 14px rgba(18, 21, 42, 0.16)';

@@ -6,9 +6,21 @@ import {
 } from '../../fakes/fakeWeather';
 import { ButtonRow, Section, SelectField, type SectionProps } from './controls';
 
-export function TimeSection({ preview: { clock, weather } }: SectionProps) {
+export function TimeSection({
+  preview: { clock, network, weather },
+}: SectionProps) {
   const { nowMs, speedFactor } = useStore(clock.store);
   const { presetName } = useStore(weather.store);
+
+  function changeWeather(name: WeatherPresetName): void {
+    weather.setPreset(name);
+    // The app fetches the weather again on reconnection.
+    if (network.isOnline()) {
+      network.setOnline(false);
+      network.setOnline(true);
+    }
+  }
+
   return (
     <Section title="Time and weather">
       <p>
@@ -35,7 +47,7 @@ export function TimeSection({ preview: { clock, weather } }: SectionProps) {
         label="Weather"
         value={presetName}
         options={Object.keys(WEATHER_PRESETS) as WeatherPresetName[]}
-        onChange={weather.setPreset}
+        onChange={changeWeather}
       />
     </Section>
   );
