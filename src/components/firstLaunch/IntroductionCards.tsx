@@ -52,7 +52,7 @@ export function IntroductionCards({ onFinish }: { onFinish(): void }) {
         {!isLastCard && (
           <Button
             variant="text"
-            label={t('firstLaunch.skip')}
+            label={t('firstLaunch.skip')} style={styles.skip}
             onPress={onFinish}
           />
         )}
@@ -98,8 +98,9 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     height: MIN_TOUCH_SIZE + spacing.sm,
     paddingLeft: spacing.xl,
-    paddingRight: spacing.sm,
+    paddingRight: spacing.lg,
   },
+  skip: { paddingHorizontal: spacing.sm },
   card: { height: '100%' },
   footer: { gap: spacing.lg, padding: spacing.lg },
 });

@@ -6,7 +6,7 @@ import { RayIcon } from '../common/RayIcon';
 import { SceneFrame } from './SceneFrame';
 import { CloudShape, SCENE_SIZE } from './sceneParts';
 
-const ISLAND_WIDTH = 244;
+const ISLAND_WIDTH = 224;
 
 const RAYS = [
   { top: 14, left: 262, size: 30 },

@@ -52,8 +52,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     boxShadow: FLOATING_SHADOW,
   },
-  shadeTag: { top: 160, left: 104, backgroundColor: ART_COLORS.shade },
+  shadeTag: { top: 156, left: 104, backgroundColor: ART_COLORS.shade },
   shadeText: { color: ART_COLORS.white },
-  sunTag: { top: 256, left: 188, backgroundColor: ART_COLORS.sun },
+  sunTag: { top: 262, left: 192, backgroundColor: ART_COLORS.sun },
   sunText: { color: ART_COLORS.ink },
 });

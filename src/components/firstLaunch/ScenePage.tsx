@@ -39,11 +39,13 @@ const styles = StyleSheet.create({
   text: {
     gap: spacing.md,
     paddingTop: spacing.xl,
+    paddingBottom: spacing.sm,
     paddingHorizontal: spacing.sm,
   },
   compactText: {
     gap: spacing.sm,
     paddingTop: spacing.lg,
+    paddingBottom: 0,
     paddingHorizontal: 0,
   },
 });

@@ -99,5 +99,5 @@ export function SunnyStreetScene() {
 
 const styles = StyleSheet.create({
   canvas: { position: 'absolute', top: -BLEED, left: -BLEED },
-  fox: { position: 'absolute', top: 186, left: 96 },
+  fox: { position: 'absolute', top: 178, left: 96 },
 });

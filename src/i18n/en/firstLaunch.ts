@@ -5,8 +5,8 @@ export const firstLaunch = {
       body: 'We work out where every building casts its shadow, minute by minute, and find you a way through the light.',
     },
     routes: {
-      title: 'Or keep cool in the shade',
-      body: 'Compare three routes to where you’re going. One switch ranks them by most sun or most shade.',
+      title: 'Or stay in the shade',
+      body: 'Pick a destination and compare three routes to it. A single switch ranks them by most sun or by most shade.',
     },
     island: {
       title: 'Grow a little island',
@@ -23,7 +23,7 @@ export const firstLaunch = {
     title: 'Start from where you are',
     reasons: {
       routes:
-        'Your location shows the shadows around you and starts each route.',
+        'Your location starts each route and shows nearby shadows.',
       rays: 'During a walk, it counts your minutes in sun or shade for rays.',
       privacy: 'Your routes and walks stay on this phone. There’s no account.',
     },

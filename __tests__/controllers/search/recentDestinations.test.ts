@@ -1,0 +1,68 @@
+import type { Place } from '../../../src/lib/geo/place';
+import {
+  createTestServices,
+  startControllers,
+} from '../../support/testServices';
+
+function createPlace(name: string): Place {
+  return { name, position: [52, 0] };
+}
+
+async function startWithDestinations(...names: string[]) {
+  const services = await createTestServices();
+  const { recentDestinations } = await startControllers(services);
+  for (const name of names) {
+    await recentDestinations.add(createPlace(name));
+  }
+  return {
+    services,
+    recentDestinations,
+    listNames: () =>
+      recentDestinations.store.getState().places.map(({ name }) => name),
+  };
+}
+
+test('moves a repeated destination to the top', async () => {
+  const { listNames } = await startWithDestinations('A', 'B', 'C', 'A');
+
+  expect(listNames()).toEqual(['A', 'C', 'B']);
+});
+
+test('keeps the latest eight', async () => {
+  const { listNames } = await startWithDestinations(...'ABCDEFGHI');
+
+  expect(listNames()).toEqual([...'IHGFEDCB']);
+});
+
+test('restores a destination unchanged after a restart', async () => {
+  const { services, recentDestinations } = await startWithDestinations();
+  const place: Place = {
+    name: "L'Été 🌞'); --",
+    detail: '1 Quay',
+    position: [-33.8688, 151.2093],
+  };
+  await recentDestinations.add(place);
+
+  const restarted = await startControllers(services);
+
+  expect(restarted.recentDestinations.store.getState().places).toEqual([place]);
+});
+
+test('stays empty after clearing and a restart', async () => {
+  const { services, recentDestinations } = await startWithDestinations('A');
+  await recentDestinations.clear();
+
+  const restarted = await startControllers(services);
+
+  expect(restarted.recentDestinations.store.getState().places).toEqual([]);
+});
+
+test('keeps the list when clearing fails', async () => {
+  const { services, recentDestinations, listNames } =
+    await startWithDestinations('A');
+  services.database.setFailurePattern(/DELETE/);
+
+  await expect(recentDestinations.clear()).rejects.toThrow();
+
+  expect(listNames()).toEqual(['A']);
+});
