@@ -15,11 +15,6 @@ export async function openSearch(page: Page): Promise<void> {
   await expect(page.getByRole('textbox')).toBeFocused();
 }
 
-export async function pickPlace(page: Page, name: string): Promise<void> {
-  await typeSearchText(page, name);
-  await getPlaceRow(page, name).tap();
-}
-
 /** Starts a first launch and refuses location at the system prompt. */
 export async function openCityChoice(page: Page): Promise<void> {
   await openScenario(page, 'first-launch');

@@ -5,8 +5,8 @@ import {
 import { CityChoice } from '../components/firstLaunch/CityChoice';
 import { IntroductionCards } from '../components/firstLaunch/IntroductionCards';
 import { LocationRequest } from '../components/firstLaunch/LocationRequest';
-import { useSaveAction } from '../components/search/useSaveAction';
 import { isLocationGranted } from '../controllers/core/locationController';
+import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useControllers } from '../hooks/useControllers';
 import type { Place } from '../lib/geo/place';
 
@@ -26,21 +26,18 @@ function IntroductionStep({ navigation }: StepProps) {
 
 function LocationStep({ navigation }: StepProps) {
   const { location, settings } = useControllers();
-  const { hasFailed, runSave } = useSaveAction();
   const showCityStep = () => navigation.navigate('City');
-
-  async function requestLocation(): Promise<void> {
+  const request = useAsyncAction(async () => {
     if (isLocationGranted(await location.requestAccess())) {
       await settings.update({ hasCompletedFirstLaunch: true });
     } else {
       showCityStep();
     }
-  }
-
+  });
   return (
     <LocationRequest
-      hasSaveFailed={hasFailed}
-      onAllow={() => runSave(requestLocation)}
+      hasSaveFailed={request.outcome === 'failed'}
+      onAllow={request.run}
       onDecline={showCityStep}
     />
   );
@@ -48,18 +45,17 @@ function LocationStep({ navigation }: StepProps) {
 
 function CityStep({ navigation }: StepProps) {
   const { settings } = useControllers();
-  const { hasFailed, runSave } = useSaveAction();
-
-  function finish(place: Place | null): void {
-    const city = place && { name: place.name, position: place.position };
-    runSave(() => settings.update({ city, hasCompletedFirstLaunch: true }));
-  }
-
+  const completion = useAsyncAction((place: Place | null) =>
+    settings.update({
+      city: place && { name: place.name, position: place.position },
+      hasCompletedFirstLaunch: true,
+    }),
+  );
   return (
     <CityChoice
-      hasSaveFailed={hasFailed}
-      onFinish={finish}
-      onBack={navigation.goBack}
+      hasSaveFailed={completion.outcome === 'failed'}
+      onFinish={completion.run}
+      onBack={() => navigation.popTo('Location')}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { PlaceFinder } from '../components/search/PlaceFinder';
 import { SearchSuggestions } from '../components/search/SearchSuggestions';
-import { useSaveAction } from '../components/search/useSaveAction';
+import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useControllers } from '../hooks/useControllers';
 import type { Place } from '../lib/geo/place';
 import type { StackScreenProps } from '../navigation/routes';
@@ -13,50 +13,56 @@ export function SearchScreen({
   const { target } = route.params;
   const { t } = useTranslation();
   const { recentDestinations, routePlanner, settings } = useControllers();
-  const { hasFailed, runSave } = useSaveAction();
+
+  // The focus checks ignore a second tap that lands while the screen fades out.
+  function close(): void {
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
 
   function pickDestination(place: Place): void {
-    routePlanner.planTo(place);
-    // A destination missing from the recent list must not block its route.
-    recentDestinations.add(place).catch(() => {});
-    navigation.popTo('RouteOptions');
+    if (navigation.isFocused()) {
+      routePlanner.planTo(place);
+      // A failure to extend the recent list must not block the route.
+      recentDestinations.add(place).catch(() => {});
+      navigation.popTo('RouteOptions');
+    }
   }
 
   function pickStart(place: Place | null): void {
     routePlanner.setStart(place);
-    navigation.goBack();
+    close();
   }
 
-  function pickCity({ name, position }: Place): void {
-    runSave(async () => {
-      await settings.update({ city: { name, position } });
-      routePlanner.setStart(null);
-      navigation.goBack();
-    });
-  }
+  const cityChange = useAsyncAction(async ({ name, position }: Place) => {
+    await settings.update({ city: { name, position } });
+    // A start picked earlier lies in the previous city.
+    pickStart(null);
+  });
+  const recentClearing = useAsyncAction(recentDestinations.clear);
 
-  /** Ignores a second tap that lands while the screen fades out. */
-  function whileFocused<Value>(pick: (value: Value) => void) {
-    return (value: Value) => navigation.isFocused() && pick(value);
-  }
-
-  const pickPlace = whileFocused(
-    { destination: pickDestination, start: pickStart, city: pickCity }[target],
-  );
+  const pickPlace = {
+    destination: pickDestination,
+    start: pickStart,
+    city: cityChange.run,
+  }[target];
 
   return (
     <PlaceFinder
       kind={target === 'city' ? 'city' : 'address'}
       label={t(`search.field.${target}`)}
-      hasSaveFailed={hasFailed}
+      hasSaveFailed={
+        cityChange.outcome === 'failed' || recentClearing.outcome === 'failed'
+      }
       onPick={pickPlace}
-      onBack={navigation.goBack}
+      onBack={close}
     >
       <SearchSuggestions
         target={target}
         onPick={pickPlace}
-        onPickMyLocation={() => whileFocused(pickStart)(null)}
-        onClearRecent={() => runSave(recentDestinations.clear)}
+        onPickMyLocation={() => pickStart(null)}
+        onClearRecent={recentClearing.run}
       />
     </PlaceFinder>
   );

@@ -10,13 +10,18 @@ function createPlace(name: string): Place {
 
 async function startWithDestinations(...names: string[]) {
   const services = await createTestServices();
-  const { recentDestinations } = await startControllers(services);
+  const { recentDestinations, dispose } = await startControllers(services);
   for (const name of names) {
     await recentDestinations.add(createPlace(name));
   }
   return {
     services,
     recentDestinations,
+    async readPlacesAfterRestart() {
+      dispose();
+      const restarted = await startControllers(services);
+      return restarted.recentDestinations.store.getState().places;
+    },
     listNames: () =>
       recentDestinations.store.getState().places.map(({ name }) => name),
   };
@@ -35,7 +40,7 @@ test('keeps the latest eight', async () => {
 });
 
 test('restores a destination unchanged after a restart', async () => {
-  const { services, recentDestinations } = await startWithDestinations();
+  const { recentDestinations, readPlacesAfterRestart } = await startWithDestinations();
   const place: Place = {
     name: "L'Été 🌞'); --",
     detail: '1 Quay',
@@ -43,18 +48,14 @@ test('restores a destination unchanged after a restart', async () => {
   };
   await recentDestinations.add(place);
 
-  const restarted = await startControllers(services);
-
-  expect(restarted.recentDestinations.store.getState().places).toEqual([place]);
+  expect(await readPlacesAfterRestart()).toEqual([place]);
 });
 
 test('stays empty after clearing and a restart', async () => {
-  const { services, recentDestinations } = await startWithDestinations('A');
+  const { recentDestinations, readPlacesAfterRestart } = await startWithDestinations('A');
   await recentDestinations.clear();
 
-  const restarted = await startControllers(services);
-
-  expect(restarted.recentDestinations.store.getState().places).toEqual([]);
+  expect(await readPlacesAfterRestart()).toEqual([]);
 });
 
 test('keeps the list when clearing fails', async () => {

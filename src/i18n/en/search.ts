@@ -13,7 +13,7 @@ export const search = {
   prompt: {
     destination: {
       title: 'Where shall we walk?',
-      body: 'Search for a place or an address, or press and hold anywhere on the map.',
+      body: 'Search for a place or an address, or touch and hold anywhere on the map.',
     },
     start: {
       title: 'Where does your walk begin?',
@@ -39,7 +39,7 @@ export const search = {
     },
     notConfigured: {
       title: 'Search isn’t available',
-      body: 'This version of the app has no search service. Press and hold the map to drop a pin instead.',
+      body: 'This version of the app has no search service. Touch and hold the map to drop a pin instead.',
     },
   },
   city: {
@@ -57,7 +57,7 @@ export const search = {
     },
     notConfigured: {
       title: 'City search isn’t available',
-      body: 'This version of the app has no search service. You can move the map to your city by hand.',
+      body: 'This version of the app has no search service. Turn on location, and the map opens where you are.',
     },
   },
   credit: 'Places © OpenStreetMap contributors',
