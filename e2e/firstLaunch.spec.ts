@@ -43,5 +43,7 @@ test('refused location and a typed city lead to the map with its banner', async 
   await pickPlace(page, 'Amblewick');
 
   await expect(page.getByRole('region', { name: 'Map' })).toBeVisible();
-  await expect(page.getByText('Location is off', { exact: true })).toBeVisible();
+  await expect(
+    page.getByText('Location is off', { exact: true }),
+  ).toBeVisible();
 });

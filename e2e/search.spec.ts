@@ -44,5 +44,7 @@ test('500 characters with emoji find nothing and stay inside the screen', async 
   await page.keyboard.insertText('é🌳&%'.repeat(125));
 
   await expect(page.getByText('No places found')).toBeVisible();
-  await expect(getButton(page, 'Clear the search')).toBeInViewport({ ratio: 1 });
+  await expect(getButton(page, 'Clear the search')).toBeInViewport({
+    ratio: 1,
+  });
 });

@@ -68,7 +68,9 @@ test('says that a city was not found', async () => {
 
   await typeCity('Atlantis');
 
-  expect(await screen.findByText('We couldn’t find that city')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('We couldn’t find that city'),
+  ).toBeOnTheScreen();
 });
 
 test('continues without a city when offline', async () => {
@@ -84,7 +86,9 @@ test('continues without a city when offline', async () => {
 
 test('reports a failed save and keeps the match', async () => {
   const { keyValueStore } = await openCityStep();
-  jest.spyOn(keyValueStore, 'setItem').mockRejectedValue(new Error('Disk full'));
+  jest
+    .spyOn(keyValueStore, 'setItem')
+    .mockRejectedValue(new Error('Disk full'));
 
   await typeCity('Tromsø');
   await pressButton('Tromsø');

@@ -9,8 +9,20 @@ const CITY: City = {
   name: 'Testville',
   center: [52, 0],
   elements: [
-    { type: 'node', id: 1, lat: 52.009, lon: 0, tags: { amenity: 'cafe', name: 'Café Nord' } },
-    { type: 'node', id: 2, lat: 51.999, lon: 0, tags: { leisure: 'park', name: 'South Park' } },
+    {
+      type: 'node',
+      id: 1,
+      lat: 52.009,
+      lon: 0,
+      tags: { amenity: 'cafe', name: 'Café Nord' },
+    },
+    {
+      type: 'node',
+      id: 2,
+      lat: 51.999,
+      lon: 0,
+      tags: { leisure: 'park', name: 'South Park' },
+    },
   ],
 };
 
@@ -43,13 +55,16 @@ test.each([
   ['empty', 'Café Nord, Testville, 1.0 km'],
   ['imperial', 'Café Nord, Testville, 0.6 mi'],
   ['location-denied', 'Café Nord, Testville'],
-] as const)('labels a match in scenario %s "%s"', async (scenario, expectedLabel) => {
-  await openSearch(scenario);
+] as const)(
+  'labels a match in scenario %s "%s"',
+  async (scenario, expectedLabel) => {
+    await openSearch(scenario);
 
-  typeText('cafe');
+    typeText('cafe');
 
-  expect(await findButton(expectedLabel)).toBeOnTheScreen();
-});
+    expect(await findButton(expectedLabel)).toBeOnTheScreen();
+  },
+);
 
 test('finds the place on Retry after a refusal', async () => {
   const { network } = await openSearch();

@@ -7,7 +7,11 @@ import { chooseDestination } from '../support/routes';
 
 const MAIN_SCREEN = { isMainScreen: true };
 
-async function searchFor(page: Page, text: string, scenario: ScenarioName = 'empty') {
+async function searchFor(
+  page: Page,
+  text: string,
+  scenario: ScenarioName = 'empty',
+) {
   await openScenario(page, scenario);
   await openSearch(page);
   await typeSearchText(page, text);
@@ -63,14 +67,18 @@ captureState(
 
 captureState('search-failed-with-last-results', async page => {
   await showResults(page);
-  await page.evaluate(() => window.preview.network.setFailure('geocoder', 'refused'));
+  await page.evaluate(() =>
+    window.preview.network.setFailure('geocoder', 'refused'),
+  );
   await typeSearchText(page, 'Cafe');
   await expect(getButton(page, 'Retry')).toBeVisible();
 });
 
 captureState('search-not-configured', async page => {
   await searchFor(page, '');
-  await page.evaluate(() => window.preview.network.setFailure('geocoder', 'notConfigured'));
+  await page.evaluate(() =>
+    window.preview.network.setFailure('geocoder', 'notConfigured'),
+  );
   await typeSearchText(page, 'Garden');
   await expect(page.getByText('Search isn’t available')).toBeVisible();
 });

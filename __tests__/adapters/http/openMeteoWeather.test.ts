@@ -92,7 +92,11 @@ describe('fetchCurrent', () => {
     ['a 429 with an HTML body', 'refused', respondWithHtml(429)],
     ['an error report', 'refused', respondWithJson({ error: true }, 400)],
     ['a body without values', 'malformed', respondWithJson({ current: {} })],
-    ['a truncated body', 'malformed', respondWithTruncatedJson({ current: CURRENT })],
+    [
+      'a truncated body',
+      'malformed',
+      respondWithTruncatedJson({ current: CURRENT }),
+    ],
   ])('rejects %s as %s', async (_description, kind, respond) => {
     await expect(fetchCurrent(respond)).rejects.toMatchObject({ kind });
   });

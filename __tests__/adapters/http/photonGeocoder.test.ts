@@ -130,7 +130,11 @@ describe('failure', () => {
     ['a 429 with an HTML body', 'refused', respondWithHtml(429)],
     ['a 200 with an HTML body', 'malformed', respondWithHtml(200)],
     ['null features', 'malformed', respondWithJson({ features: null })],
-    ['a truncated body', 'malformed', respondWithTruncatedJson({ features: [] })],
+    [
+      'a truncated body',
+      'malformed',
+      respondWithTruncatedJson({ features: [] }),
+    ],
     [
       'a latitude above 90',
       'malformed',

@@ -62,7 +62,9 @@ test.each([
 });
 
 test('refreshes at once for a distant city', async () => {
-  const { weather, settings, getSnapshot } = await startWeather('location-denied');
+  const { weather, settings, getSnapshot } = await startWeather(
+    'location-denied',
+  );
   weather.setPreset('rain');
 
   await settings.update({ city: { name: 'Bergen', position: [60.39, 5.32] } });

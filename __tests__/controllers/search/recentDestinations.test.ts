@@ -40,7 +40,8 @@ test('keeps the latest eight', async () => {
 });
 
 test('restores a destination unchanged after a restart', async () => {
-  const { recentDestinations, readPlacesAfterRestart } = await startWithDestinations();
+  const { recentDestinations, readPlacesAfterRestart } =
+    await startWithDestinations();
   const place: Place = {
     name: "L'Été 🌞'); --",
     detail: '1 Quay',
@@ -52,7 +53,8 @@ test('restores a destination unchanged after a restart', async () => {
 });
 
 test('stays empty after clearing and a restart', async () => {
-  const { recentDestinations, readPlacesAfterRestart } = await startWithDestinations('A');
+  const { recentDestinations, readPlacesAfterRestart } =
+    await startWithDestinations('A');
   await recentDestinations.clear();
 
   expect(await readPlacesAfterRestart()).toEqual([]);

@@ -52,7 +52,8 @@ export function IntroductionCards({ onFinish }: { onFinish(): void }) {
         {!isLastCard && (
           <Button
             variant="text"
-            label={t('firstLaunch.skip')} style={styles.skip}
+            label={t('firstLaunch.skip')}
+            style={styles.skip}
             onPress={onFinish}
           />
         )}

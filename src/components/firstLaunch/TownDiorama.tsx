@@ -6,7 +6,13 @@ import {
   IsometricHouse,
   type IsometricHouseShape,
 } from './IsometricHouse';
-import { CloudShape, PinShape, SCENE_SIZE, SunShape, TreeShape } from './sceneParts';
+import {
+  CloudShape,
+  PinShape,
+  SCENE_SIZE,
+  SunShape,
+  TreeShape,
+} from './sceneParts';
 
 const { butter, coral, lilac, mint, rose } = HOUSE_COLORS;
 const SHADOW_COLOR = '#C3C5E2';
@@ -122,8 +128,8 @@ export function TownDiorama({ size, overlay }: Props) {
       viewBox={`0 0 ${SCENE_SIZE} ${SCENE_SIZE}`}
     >
       <SunShape x={60} y={62} scale={0.72} />
-<CloudShape x={258} y={48} />
-<CloudShape x={48} y={288} scale={0.8} />
+      <CloudShape x={258} y={48} />
+      <CloudShape x={48} y={288} scale={0.8} />
       <G strokeLinejoin="round">
         <Slab outline={LEFT_SIDE} color={ART_COLORS.soil} />
         <Slab outline={RIGHT_SIDE} color={ART_COLORS.soilDark} />

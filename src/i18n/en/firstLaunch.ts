@@ -22,8 +22,7 @@ export const firstLaunch = {
   location: {
     title: 'Start from where you are',
     reasons: {
-      routes:
-        'Your location starts each route and shows nearby shadows.',
+      routes: 'Your location starts each route and shows nearby shadows.',
       rays: 'During a walk, it counts your minutes in sun or shade for rays.',
       privacy: 'Your routes and walks stay on this phone. There’s no account.',
     },
