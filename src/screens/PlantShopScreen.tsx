@@ -1,5 +1,95 @@
+import Flower2 from 'lucide-react-native/icons/flower-2';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Notice } from '../components/common/Notice';
 import { ScreenHeader } from '../components/common/ScreenHeader';
+import { WalletBadge } from '../components/common/WalletBadge';
+import {
+  PurchasePanel,
+  type PurchaseStatus,
+} from '../components/shop/PurchasePanel';
+import { SpeciesGrid } from '../components/shop/SpeciesGrid';
+import { useControllers } from '../hooks/useControllers';
+import { useIsPremium } from '../hooks/usePremium';
+import { findEmptyPlot, PLOT_COUNT } from '../lib/island/plant';
+import { getPurchaseBlocker, isSpeciesLocked } from '../lib/island/purchase';
+import { SPECIES_CATALOG, type Species } from '../lib/island/species';
+import type { StackScreenProps } from '../navigation/routes';
 
-export function PlantShopScreen() {
-  return <ScreenHeader title="PlantShop" />;
+export function PlantShopScreen({
+  navigation,
+  route,
+}: StackScreenProps<'PlantShop'>) {
+  const { t } = useTranslation();
+  const { island, progress } = useControllers();
+  const plantCount = useStore(island.store, state => state.plants.length);
+  const rays = useStore(progress.store, state => state.wallet.rays);
+  const isPremium = useIsPremium();
+  const [species, setSpecies] = useState(SPECIES_CATALOG[0]);
+  const [status, setStatus] = useState<PurchaseStatus>('idle');
+  // Chosen once, so that a second tap on Buy finds the plot occupied instead of taking the next.
+  const [plotIndex] = useState(() =>
+    findEmptyPlot(island.store.getState().plants, route.params?.plotIndex),
+  );
+
+  const selectSpecies = useCallback(
+    (pressedSpecies: Species) => {
+      setSpecies(pressedSpecies);
+      if (isSpeciesLocked(pressedSpecies, isPremium)) {
+        navigation.navigate('Premium');
+      }
+    },
+    [navigation, isPremium],
+  );
+
+  async function buySpecies(): Promise<void> {
+    if (plotIndex === null) {
+      return;
+    }
+    setStatus('buying');
+    const result = await island.buyPlant(species.id, plotIndex);
+    if (result === 'saved') {
+      navigation.popTo('Tabs', { screen: 'Island' });
+    } else {
+      setStatus(result === 'failed' ? 'failed' : 'idle');
+    }
+  }
+
+  return (
+    <View style={styles.screen}>
+      <ScreenHeader
+        title={t('shop.title')}
+        onBack={navigation.goBack}
+        accessory={<WalletBadge />}
+      />
+      <SpeciesGrid
+        selectedSpecies={species}
+        rays={rays}
+        isPremium={isPremium}
+        header={
+          plotIndex === null ? (
+            <Notice
+              tone="positive"
+              icon={Flower2}
+              title={t('shop.full.title')}
+              body={t('shop.full.body', { plotCount: PLOT_COUNT })}
+            />
+          ) : null
+        }
+        onPressSpecies={selectSpecies}
+      />
+      <PurchasePanel
+        species={species}
+        blocker={getPurchaseBlocker(species, { isPremium, plantCount, rays })}
+        rays={rays}
+        status={status}
+        onBuy={buySpecies}
+        onUnlock={() => navigation.navigate('Premium')}
+      />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

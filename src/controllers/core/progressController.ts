@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { HOUR_MS } from '../../lib/time/durations';
+import { RECENT_WALK_WINDOW_MS } from '../../lib/island/companion';
 import type { Walk } from '../../lib/walk/walk';
 import type { Database } from '../../services/Database';
 import type { Clock } from '../../services/device';
@@ -8,8 +8,6 @@ import {
   readLastWalkEndMs,
 } from '../../storage/walkRepository';
 import { readWallet, type Wallet } from '../../storage/walletRepository';
-
-export const RECENT_WALK_WINDOW_MS = 72 * HOUR_MS;
 
 export interface ProgressState {
   wallet: Wallet;

@@ -1,1 +1,64 @@
-export const island = {} as const;
+export const island = {
+  mood: {
+    quiet: 'Your {{pet}} is quiet',
+    calm: 'Your {{pet}} is calm',
+    bright: 'Your {{pet}} is bright',
+    bouncy: 'Your {{pet}} is bouncy',
+  },
+  brightness: 'Brightness',
+  summary: {
+    resting: 'Having a cosy nap, and glad you’re here.',
+    restingInShade_one: 'Resting after {{count}} shady minute.',
+    restingInShade_other: 'Resting after {{count}} shady minutes.',
+    sun: '{{sun}} of sun in the last 3 days',
+    shadeAndSun: '{{shade}} of shade and {{sun}} of sun in 3 days',
+  },
+  plotsUsed: '{{plantCount}} of {{plotCount}} plots',
+  full: 'Island full',
+  empty: {
+    firstWalk: 'Take a walk to earn rays for a seed.',
+    findRoute: 'Find a route',
+    needsLocation: 'Rays come from walks, and walks need your location.',
+    allowLocation: 'Allow location',
+    firstSeed: 'Tap an empty plot to plant a seed.',
+  },
+  plot: {
+    empty: 'Plot {{plotNumber}}, empty',
+    planted: 'Plot {{plotNumber}}, {{name}}, {{stage}}',
+    moveTarget: 'Move to {{label}}',
+  },
+  stage: {
+    seed: 'Seed',
+    sprout: 'Sprout',
+    grown: 'Grown',
+    blooming: 'Blooming',
+    resting: 'Resting',
+  },
+  nextChange: {
+    seed: 'sprouts in {{wait}}',
+    sprout: 'fully grown in {{wait}}',
+    grown: 'blooms in {{wait}}',
+    blooming: 'rests in {{wait}}',
+    resting: 'blooms again in {{wait}}',
+  },
+  wait: {
+    minutes_one: '{{count}} minute',
+    minutes_other: '{{count}} minutes',
+    hours_one: '{{count}} hour',
+    hours_other: '{{count}} hours',
+    days_one: '{{count}} day',
+    days_other: '{{count}} days',
+  },
+  details: {
+    status: '{{stage}} · {{nextChange}}',
+    move: 'Move',
+    remove: 'Remove',
+  },
+  moving: 'Tap a plot to move {{name}}. Two plants swap places.',
+  removal: {
+    title: 'Remove {{name}}?',
+    body: 'Its plot will be empty again. You won’t get its rays back.',
+    confirm: 'Remove plant',
+    keep: 'Keep it',
+  },
+} as const;

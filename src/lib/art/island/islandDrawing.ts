@@ -14,6 +14,7 @@ import {
   traceLine,
   type Point,
 } from '../paths';
+import { createCrown, type Lobe } from '../plants/foliage';
 import type { IslandPalette } from './islandPalettes';
 import {
   createBoulders,
@@ -52,10 +53,17 @@ const PET_LEDGE: Terrace = {
   wallHeight: 10,
 };
 
+/** Low bushes behind the upper terrace and in the corners beside it. */
+// prettier-ignore
+const HEDGE_LOBES: Lobe[] = [
+  [92, 14, 11], [76, 18, 13], [60, 27, 10], [226, 15, 9], [241, 17, 13], [258, 25, 11],
+  [27, 72, 12], [21, 90, 13], [36, 96, 11], [17, 106, 8], [293, 78, 11], [298, 94, 13], [282, 98, 10], [304, 109, 8],
+];
+
 const DEN_POINT = { x: 88, y: 286 };
 const LAMP_POINTS = [
   { x: 56, y: 302 },
-  { x: 284, y: 60, isMirrored: true },
+  { x: 277, y: 62 },
 ];
 
 /** The centres of whatever glows after dark. */
@@ -218,6 +226,7 @@ export function createIslandDrawing(palette: IslandPalette): Drawing {
     createGroup({ x: 26, y: 172, scale: 0.9 }, ...boulders),
     createGroup({ x: 290, y: 178 }, ...MUSHROOM),
 
+    ...createCrown(palette.grassEdge, HEDGE_LOBES),
     ...createStoneWall(UPPER_TERRACE, palette),
     ...createLawn(UPPER_TERRACE, palette, 4),
     ...createGroundCover(UPPER_TERRACE, 50, palette),

@@ -1,10 +1,11 @@
 import type { Mood, PetType } from '../../island/pets';
-import { INK, WHITE } from '../colors';
+import { INK, mixColors, WHITE } from '../colors';
 import {
   addReflection,
   createFill,
   createGroup,
   createStroke,
+  mapColors,
   setOpacity,
   type Drawing,
   type ShapeGroup,
@@ -220,3 +221,28 @@ export function createPetDrawing(petType: PetType, mood: Mood): Drawing {
       : {};
   return [...PET_SHADOW, createGroup(placement, ...parts)];
 }
+
+const MUTED_COLOR = '#D9BFA6';
+const MAX_MUTED_FRACTION = 0.16;
+
+/** Softens the colours of `drawing` as `brightnessFraction` falls from 1 to 0, never so far that it looks ill. */
+export function applyBrightness(
+  drawing: Drawing,
+  brightnessFraction: number,
+): Drawing {
+  return mapColors(drawing, color =>
+    mixColors(
+      color,
+      MUTED_COLOR,
+      MAX_MUTED_FRACTION * (1 - brightnessFraction),
+    ),
+  );
+}
+
+export const HEART: Drawing = [
+  createFill('#FF6F91', 'M0-4C4-11 13-5 8 2L0 9L-8 2C-13-5-4-11 0-4Z'),
+];
+
+export const SNOOZE_MARKS: Drawing = [
+  createStroke(WHITE, 2.2, 'M12-56H19L12-49H19M25-73H35L25-63H35'),
+];

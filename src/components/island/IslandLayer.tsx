@@ -1,0 +1,139 @@
+import { Group, Oval } from '@shopify/react-native-skia';
+import { useMemo } from 'react';
+import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
+import { WHITE } from '../../lib/art/colors';
+import { createGroup, type Drawing } from '../../lib/art/drawing';
+import {
+  createIslandDrawing,
+  createPlotsDrawing,
+  ISLET_PLACEMENTS,
+} from '../../lib/art/island/islandDrawing';
+import type { IslandPalette } from '../../lib/art/island/islandPalettes';
+import { createIslet, LAMP_COLOR } from '../../lib/art/island/scenery';
+import { SPARKLE, type Sky } from '../../lib/art/island/sky';
+import { getGrowth } from '../../lib/island/growth';
+import type { Plant } from '../../lib/island/plant';
+import { PLOT_POINTS } from '../../lib/island/sceneLayout';
+import { Ambience } from './Ambience';
+import { Burst } from './Burst';
+import { DrawingPicture } from './DrawingPicture';
+import { Glow } from './Glow';
+import { getWave } from './motion';
+import { PetSprite, type PetState } from './PetSprite';
+import { PlantSprite } from './PlantSprite';
+import type { Planting } from './usePlanting';
+
+const FLOAT_DISTANCE = 2.5;
+const FLOAT_PERIOD_S = 7;
+
+function SelectionRing({ plotIndex }: { plotIndex: number }) {
+  const [x, y] = PLOT_POINTS[plotIndex];
+  return (
+    <>
+      <Glow x={x} y={y - 14} radius={40} color={LAMP_COLOR} opacity={0.9} />
+      <Oval
+        x={x - 21}
+        y={y - 11}
+        width={42}
+        height={22}
+        style="stroke"
+        strokeWidth={3}
+        color={WHITE}
+      />
+    </>
+  );
+}
+
+export interface IslandContent {
+  plants: Plant[];
+  nowMs: number;
+  pet: PetState;
+  selectedPlant: Plant | undefined;
+  isMoving: boolean;
+}
+
+interface Props extends IslandContent {
+  palette: IslandPalette;
+  sky: Sky;
+  planting: Planting;
+  timeS: SharedValue<number>;
+}
+
+/** The island and everything on it, in scene units. */
+export function IslandLayer({
+  plants,
+  nowMs,
+  pet,
+  selectedPlant,
+  isMoving,
+  palette,
+  sky,
+  planting,
+  timeS,
+}: Props) {
+  const { lightColor } = sky;
+  const island = useMemo(() => createIslandDrawing(palette), [palette]);
+  const islets = useMemo<Drawing>(
+    () =>
+      ISLET_PLACEMENTS.map(placement =>
+        createGroup(placement, ...createIslet(palette)),
+      ),
+    [palette],
+  );
+  const plots = useMemo(
+    () =>
+      createPlotsDrawing(
+        palette,
+        plants.map(plant => plant.plotIndex),
+      ),
+    [palette, plants],
+  );
+  const islandTransform = useDerivedValue(() => [
+    { translateY: FLOAT_DISTANCE * getWave(timeS.value, FLOAT_PERIOD_S) },
+  ]);
+  const isletsTransform = useDerivedValue(() => [
+    {
+      translateY:
+        2 * FLOAT_DISTANCE * getWave(timeS.value, FLOAT_PERIOD_S, 0.5),
+    },
+  ]);
+
+  return (
+    <>
+      <Group transform={isletsTransform}>
+        <DrawingPicture drawing={islets} lightColor={lightColor} />
+      </Group>
+      <Group transform={islandTransform}>
+        <DrawingPicture drawing={island} lightColor={lightColor} />
+        <DrawingPicture drawing={plots} lightColor={lightColor} />
+        {selectedPlant && <SelectionRing plotIndex={selectedPlant.plotIndex} />}
+        {plants.map(plant => (
+          <PlantSprite
+            key={plant.id}
+            speciesId={plant.speciesId}
+            stage={getGrowth(plant, nowMs).visibleStage}
+            plotIndex={plant.plotIndex}
+            driftSeed={plant.driftSeed}
+            isLifted={isMoving && plant === selectedPlant}
+            dropProgress={
+              plant.plotIndex === planting.plotIndex
+                ? planting.dropProgress
+                : undefined
+            }
+            lightColor={sky.plantLightColor}
+            timeS={timeS}
+          />
+        ))}
+        {planting.plotIndex !== null && (
+          <Burst
+            origin={PLOT_POINTS[planting.plotIndex]}
+            particle={SPARKLE}
+            progress={planting.burstProgress}
+          />
+        )}
+        <Ambience palette={palette} phase={sky.phase} timeS={timeS} />
+        <PetSprite {...pet} timeS={timeS} />
+      </Group>
+    </>
+  );
+}

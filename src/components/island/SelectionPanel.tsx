@@ -1,0 +1,75 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Move from 'lucide-react-native/icons/move';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../common/Button';
+import { Dialog } from '../common/Dialog';
+import { Notice } from '../common/Notice';
+import { PlantDetailsCard } from './PlantDetailsCard';
+import type { PlantSelection } from './usePlantSelection';
+
+interface Props {
+  selection: PlantSelection;
+  nowMs: number;
+  isCompact: boolean;
+}
+
+/** The selected plant's details, the prompt to move it, or the question before its removal. */
+export function SelectionPanel({ selection, nowMs, isCompact }: Props) {
+  const { t } = useTranslation();
+  const { plant, mode, setMode } = selection;
+  if (!plant) {
+    return null;
+  }
+  const name = t(`species.${plant.speciesId}.name`);
+  const showDetails = () => setMode('details');
+
+  if (mode === 'moving') {
+    return (
+      <Notice
+        isFloating
+        tone="positive"
+        icon={Move}
+        title={t('island.moving', { name })}
+        action={{ label: t('common.cancel'), onPress: showDetails }}
+      />
+    );
+  }
+  return (
+    <>
+      {selection.hasSaveFailed && (
+        <Notice
+          isFloating
+          tone="error"
+          icon={CircleAlert}
+          title={t('common.saveFailed')}
+        />
+      )}
+      <PlantDetailsCard
+        plant={plant}
+        nowMs={nowMs}
+        isCompact={isCompact}
+        onMove={() => setMode('moving')}
+        onRemove={() => setMode('confirmingRemoval')}
+        onClose={selection.clear}
+      />
+      {mode === 'confirmingRemoval' && (
+        <Dialog
+          title={t('island.removal.title', { name })}
+          body={t('island.removal.body')}
+          onRequestClose={showDetails}
+        >
+          <Button
+            variant="danger"
+            label={t('island.removal.confirm')}
+            onPress={selection.remove}
+          />
+          <Button
+            variant="secondary"
+            label={t('island.removal.keep')}
+            onPress={showDetails}
+          />
+        </Dialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
+import { BackHandler } from 'react-native';
+import type { WriteResult } from '../../controllers/island/islandController';
+import { useControllers } from '../../hooks/useControllers';
+import { findPlantAt, type Plant } from '../../lib/island/plant';
+
+export type SelectionMode = 'details' | 'moving' | 'confirmingRemoval';
+
+interface Selection {
+  plantId: string;
+  mode: SelectionMode;
+  hasSaveFailed?: boolean;
+}
+
+/** Holds the tapped plant and what the walker is doing with it. */
+export function usePlantSelection(
+  plants: readonly Plant[],
+  onPressEmptyPlot: (plotIndex: number) => void,
+) {
+  const { island } = useControllers();
+  const [selection, setSelection] = useState<Selection | null>(null);
+  const plant = plants.find(({ id }) => id === selection?.plantId);
+  const clear = useCallback(() => setSelection(null), []);
+
+  useFocusEffect(useCallback(() => clear, [clear]));
+
+  const hasSelection = plant !== undefined;
+  useEffect(() => {
+    if (!hasSelection) {
+      return;
+    }
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        clear();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [hasSelection, clear]);
+
+  async function save(
+    plantId: string,
+    write: Promise<WriteResult>,
+  ): Promise<void> {
+    setSelection({ plantId, mode: 'details' });
+    if ((await write) === 'failed') {
+      setSelection({ plantId, mode: 'details', hasSaveFailed: true });
+    }
+  }
+
+  function pressPlot(plotIndex: number): void {
+    const pressedPlant = findPlantAt(plants, plotIndex);
+    if (plant && selection?.mode === 'moving') {
+      save(plant.id, island.movePlant(plant.id, plotIndex));
+    } else if (pressedPlant) {
+      setSelection({ plantId: pressedPlant.id, mode: 'details' });
+    } else {
+      onPressEmptyPlot(plotIndex);
+    }
+  }
+
+  return {
+    plant,
+    mode: plant && selection?.mode,
+    hasSaveFailed: selection?.hasSaveFailed ?? false,
+    pressPlot,
+    setMode: (mode: SelectionMode) =>
+      setSelection(plant ? { plantId: plant.id, mode } : null),
+    remove: () => plant && save(plant.id, island.removePlant(plant.id)),
+    clear,
+  };
+}
+
+export type PlantSelection = ReturnType<typeof usePlantSelection>;
