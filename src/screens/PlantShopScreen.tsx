@@ -6,11 +6,9 @@ import { useStore } from 'zustand';
 import { Notice } from '../components/common/Notice';
 import { ScreenHeader } from '../components/common/ScreenHeader';
 import { WalletBadge } from '../components/common/WalletBadge';
-import {
-  PurchasePanel,
-  type PurchaseStatus,
-} from '../components/shop/PurchasePanel';
+import { PurchasePanel } from '../components/shop/PurchasePanel';
 import { SpeciesGrid } from '../components/shop/SpeciesGrid';
+import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useControllers } from '../hooks/useControllers';
 import { useIsPremium } from '../hooks/usePremium';
 import { findEmptyPlot, PLOT_COUNT } from '../lib/island/plant';
@@ -28,8 +26,8 @@ export function PlantShopScreen({
   const rays = useStore(progress.store, state => state.wallet.rays);
   const isPremium = useIsPremium();
   const [species, setSpecies] = useState(SPECIES_CATALOG[0]);
-  const [status, setStatus] = useState<PurchaseStatus>('idle');
-  // Chosen once, so that a second tap on Buy finds the plot occupied instead of taking the next.
+
+  // Chosen once, so that the purchase which fills the island does not bring up the full notice.
   const [plotIndex] = useState(() =>
     findEmptyPlot(island.store.getState().plants, route.params?.plotIndex),
   );
@@ -44,18 +42,16 @@ export function PlantShopScreen({
     [navigation, isPremium],
   );
 
-  async function buySpecies(): Promise<void> {
-    if (plotIndex === null) {
-      return;
-    }
-    setStatus('buying');
-    const result = await island.buyPlant(species.id, plotIndex);
+  const purchase = useAsyncAction(async () => {
+    const result =
+      plotIndex === null
+        ? 'islandFull'
+        : await island.buyPlant(species.id, plotIndex);
     if (result === 'saved') {
       navigation.popTo('Tabs', { screen: 'Island' });
-    } else {
-      setStatus(result === 'failed' ? 'failed' : 'idle');
     }
-  }
+    return result;
+  });
 
   return (
     <View style={styles.screen}>
@@ -84,8 +80,9 @@ export function PlantShopScreen({
         species={species}
         blocker={getPurchaseBlocker(species, { isPremium, plantCount, rays })}
         rays={rays}
-        status={status}
-        onBuy={buySpecies}
+        isBuying={purchase.isPending || purchase.outcome === 'saved'}
+        hasFailed={purchase.outcome === 'failed'}
+        onBuy={purchase.run}
         onUnlock={() => navigation.navigate('Premium')}
       />
     </View>

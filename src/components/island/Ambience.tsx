@@ -11,7 +11,7 @@ import { scatterPoints, type Point } from '../../lib/art/paths';
 import { Glow } from './Glow';
 import { getWave } from './motion';
 
-const FLYER_POINTS = scatterPoints([160, 150], 8, 165, 165);
+const FLYER_POINTS = scatterPoints([160, 140], 9, 150, 160);
 const BUTTERFLY_COUNT = 3;
 const STREAK_OFFSETS = [-5, 0, 5];
 const STREAK_LENGTH = 9;

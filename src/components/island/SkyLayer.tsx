@@ -27,7 +27,7 @@ import { getWave, RADIANS_PER_DEGREE } from './motion';
 
 /** `x` and `y` are fractions of the stage. The first CLEAR_CLOUD_COUNT show under a clear sky. */
 const CLOUDS = [
-  { x: 0.04, y: 0.11, scale: 0.85, speed: 3 },
+  { x: 0.04, y: 0.09, scale: 0.85, speed: 3 },
   { x: 0.72, y: 0.92, scale: 1.3, speed: 4.5 },
   { x: -0.1, y: 0.8, scale: 1, speed: 2.2 },
   { x: 0.8, y: 0.24, scale: 0.6, speed: 1.8 },
@@ -87,9 +87,9 @@ function getSunOffset(
   return [
     {
       translateX:
-        stage.width * (0.5 - 0.39 * Math.sin(azimuthDeg * RADIANS_PER_DEGREE)),
+        stage.width * (0.5 - 0.41 * Math.sin(azimuthDeg * RADIANS_PER_DEGREE)),
     },
-    { translateY: stage.y + stage.height * (0.17 - 0.12 * height) },
+    { translateY: stage.y + stage.height * (0.2 - 0.13 * height) },
   ];
 }
 

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import type { WriteResult } from '../../controllers/island/islandController';
 import { useControllers } from '../../hooks/useControllers';
 import { findPlantAt, type Plant } from '../../lib/island/plant';
@@ -27,7 +27,7 @@ export function usePlantSelection(
 
   const hasSelection = plant !== undefined;
   useEffect(() => {
-    if (!hasSelection) {
+    if (!hasSelection || Platform.OS !== 'android') {
       return;
     }
     const subscription = BackHandler.addEventListener(

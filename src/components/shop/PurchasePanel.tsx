@@ -15,13 +15,12 @@ import { Notice } from '../common/Notice';
 import { formatWait } from '../island/islandText';
 import { GrowthTimeline } from './GrowthTimeline';
 
-export type PurchaseStatus = 'idle' | 'buying' | 'failed';
-
 interface Props {
   species: Species;
   blocker: PurchaseBlocker | null;
   rays: number;
-  status: PurchaseStatus;
+  isBuying: boolean;
+  hasFailed: boolean;
   onBuy(): void;
   onUnlock(): void;
 }
@@ -30,16 +29,16 @@ function PurchaseButton({
   species,
   blocker,
   rays,
-  status,
+  isBuying,
   onBuy,
   onUnlock,
 }: Props) {
   const { t } = useTranslation();
-  if (blocker === null || status === 'buying') {
+  if (blocker === null || isBuying) {
     return (
       <Button
         label={t('shop.buy', { count: species.priceRays })}
-        isBusy={status === 'buying'}
+        isBusy={isBuying}
         onPress={onBuy}
       />
     );
@@ -56,7 +55,7 @@ function PurchaseButton({
 
 /** The selected species and its Buy button, fixed under the grid. */
 export function PurchasePanel(props: Props) {
-  const { species, status } = props;
+  const { species, hasFailed } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -82,7 +81,7 @@ export function PurchasePanel(props: Props) {
         </AppText>
       </View>
       {!isShortScreen && <GrowthTimeline species={species} />}
-      {status === 'failed' && (
+      {hasFailed && (
         <Notice
           tone="error"
           icon={CircleAlert}

@@ -1,12 +1,14 @@
 /** Where things are on the island, in scene units. At a scale of 1, a unit is a point. */
 import type { Box, Point } from '../art/paths';
 
-export const SCENE_WIDTH = 320;
+const SCENE_WIDTH = 320;
 /** The band from y = 0 that holds the plots and the pet. Nothing may cover it. */
 export const INTERACTIVE_HEIGHT = 320;
 /** Everything drawn, from the treetops to the tip of the rock. */
 export const SCENE_BOX: Box = { x: 0, y: -32, width: SCENE_WIDTH, height: 440 };
 
+/** The sky kept around the island where the stage has room for it. */
+const SKY_MARGIN = 18;
 const MAX_SCALE = 1.7;
 const PLOT_WIDTH = 48;
 const PLOT_HEIGHT = 44;
@@ -57,8 +59,8 @@ export function fitScene(stageWidth: number, stageHeight: number): SceneFit {
   const scale = Math.max(
     1,
     Math.min(
-      stageWidth / SCENE_WIDTH,
-      stageHeight / (INTERACTIVE_HEIGHT - SCENE_BOX.y),
+      stageWidth / (SCENE_WIDTH + 2 * SKY_MARGIN),
+      stageHeight / (SCENE_BOX.height + SKY_MARGIN),
       MAX_SCALE,
     ),
   );

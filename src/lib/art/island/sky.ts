@@ -14,7 +14,7 @@ const DUSK_ELEVATION_DEG = 8;
 const OVERCAST_COLOR = '#C9CFDA';
 /** Deepens a bright sky under the dark colour scheme. */
 const DARK_SCHEME_FILTERS = { day: '#5870A8', dusk: '#9A94BC', night: WHITE };
-const LIGHT_COLORS = { day: WHITE, dusk: '#FFE2D0', night: '#8593D6' };
+const LIGHT_COLORS = { day: WHITE, dusk: '#FFEADF', night: '#769CDE' };
 
 export interface Sky {
   phase: SkyPhase;
