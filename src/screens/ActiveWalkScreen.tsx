@@ -1,9 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  useSafeAreaFrame,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { EarningStatus } from '../components/walk/EarningStatus';
 import { GuidanceBanner } from '../components/walk/GuidanceBanner';
@@ -12,16 +9,15 @@ import { WalkMap } from '../components/walk/WalkMap';
 import { WalkPanel } from '../components/walk/WalkPanel';
 import { WalkPrompt } from '../components/walk/WalkPrompt';
 import { useControllers } from '../hooks/useControllers';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import type { StackScreenProps } from '../navigation/routes';
 import { spacing } from '../styles/tokens';
-
-const MAX_COMPACT_HEIGHT = 700;
 
 export function ActiveWalkScreen({
   navigation,
 }: StackScreenProps<'ActiveWalk'>) {
   const insets = useSafeAreaInsets();
-  const isCompact = useSafeAreaFrame().height <= MAX_COMPACT_HEIGHT;
+  const isCompact = useIsShortScreen();
   const { walkTracker } = useControllers();
   const walk = useStore(walkTracker.store, state => state.walk);
   const [topHeight, setTopHeight] = useState(0);

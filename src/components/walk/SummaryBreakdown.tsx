@@ -20,7 +20,8 @@ import {
   getRayBreakdown,
   toFullMinutes,
 } from '../../lib/walk/rays';
-import { isOvercastWalk, type Walk } from '../../lib/walk/walk';
+import type { Walk } from '../../lib/walk/walk';
+import { isOvercast } from '../../lib/weather/weatherSnapshot';
 import { useTheme } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
@@ -72,7 +73,7 @@ export function SummaryBreakdown({ walk }: { walk: Walk }) {
   const units = useUnits();
   const { goal, weatherCondition, weatherTempC } = walk;
   const { minuteRays, bonusRays, uncappedRays } = getRayBreakdown(goal, walk);
-  const minutesKey = goal === 'sun' && isOvercastWalk(walk) ? 'overcast' : goal;
+  const minutesKey = goal === 'sun' && isOvercast(walk) ? 'overcast' : goal;
   const distance = formatDistance(BONUS_DISTANCE_M, units);
   const uncountedMinutes = getUncountedMinutes(walk);
   const hasWeather = weatherCondition !== null || weatherTempC !== null;

@@ -4,7 +4,7 @@ import type { WalkSummary } from '../../controllers/walk/walkSummaryReader';
 import { useUnits } from '../../hooks/useUnits';
 import { measureDistance } from '../../i18n/formatters';
 import { toFullMinutes } from '../../lib/walk/rays';
-import { isOvercastWalk } from '../../lib/walk/walk';
+import { isOvercast } from '../../lib/weather/weatherSnapshot';
 import { useTheme } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
 import { Card } from '../common/Card';
@@ -26,7 +26,7 @@ export function SummaryFigures({ walk, runs }: WalkSummary) {
         />
         <WalkFigure
           label={t(
-            isOvercastWalk(walk)
+            isOvercast(walk)
               ? 'walk.summary.onSunnySide'
               : 'walk.summary.inSun',
           )}

@@ -13,7 +13,8 @@ import { formatMinutes } from '../../i18n/formatters';
 import type { Mood } from '../../lib/island/pets';
 import { MINUTE_MS } from '../../lib/time/durations';
 import { MIN_WALK_DURATION_MS } from '../../lib/walk/rays';
-import { isOvercastWalk, type Walk } from '../../lib/walk/walk';
+import type { Walk } from '../../lib/walk/walk';
+import { isOvercast } from '../../lib/weather/weatherSnapshot';
 import { useTheme } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
 import { PetPortrait } from '../art/PetPortrait';
@@ -27,7 +28,7 @@ const PET_SHARE_OF_HALO = 0.84;
 function getCharacter(walk: Walk) {
   const { goal, sunSeconds, shadeSeconds } = walk;
   if (goal === 'sun') {
-    return sunSeconds > shadeSeconds && !isOvercastWalk(walk) ? 'sun' : 'plain';
+    return sunSeconds > shadeSeconds && !isOvercast(walk) ? 'sun' : 'plain';
   }
   return shadeSeconds > sunSeconds ? 'shade' : 'plain';
 }

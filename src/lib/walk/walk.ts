@@ -1,6 +1,6 @@
 import type { Goal } from '../sun/goal';
 import type { LocalDate } from '../time/localDate';
-import { isOvercast, type WeatherCondition } from '../weather/weatherSnapshot';
+import type { WeatherCondition } from '../weather/weatherSnapshot';
 import type { LocationFix } from './locationFix';
 
 export type WalkStatus = 'active' | 'completed' | 'discarded';
@@ -43,12 +43,4 @@ export interface TrackPoint extends LocationFix {
   inSun: boolean | null;
   /** Whether the interval that ends at this point counts toward the totals. */
   isQualified: boolean;
-}
-
-export function isOvercastWalk(walk: Walk): boolean {
-  return isOvercast({
-    temperatureC: walk.weatherTempC,
-    condition: walk.weatherCondition,
-    cloudCoverPct: walk.cloudCoverPct,
-  });
 }
