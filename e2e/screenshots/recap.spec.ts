@@ -26,7 +26,7 @@ captureState('recap-overcast', page => openRecap(page, 'overcast-history'));
 captureState('recap-past-week', async page => {
   await openRecap(page, 'sun-history');
   await getButton(page, 'Previous week').tap();
-  await page.getByText(/^Sun streak is/).scrollIntoViewIfNeeded();
+  await page.getByText(/joins your sun streak/).scrollIntoViewIfNeeded();
 });
 
 captureState('recap-past-week-empty', async page => {

@@ -53,12 +53,12 @@ export function PlanPicker({
                 color={colors[isSelected ? 'primary' : 'foregroundMuted']}
               />
             </View>
-            <AppText variant="heading">
-              {displayPrice}{' '}
+            <View style={styles.priceRow}>
+              <AppText variant="heading">{displayPrice}</AppText>
               <AppText variant="footnote" color="foregroundMuted">
                 {period}
               </AppText>
-            </AppText>
+            </View>
           </Touchable>
         );
       })}
@@ -100,6 +100,12 @@ const useStyles = createStylesHook(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
+  },
+  priceRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.xs,
   },
   skeletonLine: {
     height: 15,

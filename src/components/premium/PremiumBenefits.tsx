@@ -15,6 +15,8 @@ import { Card } from '../common/Card';
 import { ThemePreview } from './ThemePreview';
 
 const PREVIEW_SIZE = 44;
+/** With less room than this, the previews move below the text. */
+const MIN_TEXT_WIDTH = 148;
 const PREMIUM_SPECIES = SPECIES_CATALOG.filter(species => species.premium);
 const FEATURED_SPECIES_IDS = ['cherry', 'birdOfParadise', 'lemon'] as const;
 
@@ -59,7 +61,7 @@ export function PremiumBenefits() {
       <BenefitRow benefit="themes" count={PREMIUM_THEME_IDS.length}>
         {PREMIUM_THEME_IDS.map(themeId => (
           <View key={themeId} style={styles.preview}>
-            <ThemePreview themeId={themeId} islandWidth={PREVIEW_SIZE - 8} />
+            <ThemePreview themeId={themeId} size={PREVIEW_SIZE} />
           </View>
         ))}
       </BenefitRow>
@@ -80,8 +82,13 @@ export function PremiumBenefits() {
 
 const useStyles = createStylesHook(colors => ({
   card: { gap: spacing.md, padding: spacing.md, paddingLeft: spacing.lg },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  text: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  text: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH },
   previews: { flexDirection: 'row', gap: spacing.xs },
   preview: {
     width: PREVIEW_SIZE,

@@ -1,52 +1,68 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { radii } from '../../styles/tokens';
-import { IslandPortrait } from '../art/IslandPortrait';
+import {
+  createFill,
+  createGroup,
+  setOpacity,
+  type Drawing,
+} from '../../lib/art/drawing';
+import { traceEllipse, type Box } from '../../lib/art/paths';
+import { createPetDrawing } from '../../lib/art/pets/petPoses';
+import type { Mood } from '../../lib/island/pets';
+import { radii, spacing } from '../../styles/tokens';
+import { SvgDrawing } from '../art/SvgDrawing';
 import { SkyBackdrop } from './SkyBackdrop';
+import { createThemeIslet } from './themeIslet';
 
-const SCREEN_HEIGHT_FRACTION = { offer: 0.23, celebration: 0.3 };
+const VIEW_BOX: Box = { x: 0, y: 0, width: 358, height: 200 };
+const MAX_DRAWING_WIDTH = 420;
 
-/** The three premium themes and their pets, sized to leave room for the offer below. */
-export function PremiumHero({ isCelebrating }: { isCelebrating: boolean }) {
+const HALO: Drawing = [92, 72, 52].map(radius =>
+  setOpacity(0.22, createFill('#FFFDF2', traceEllipse([179, 84], radius))),
+);
+
+const ISLETS = [
+  { themeId: 'autumn', petType: 'fox', x: 62, y: 132, scale: 0.92 },
+  { themeId: 'aurora', petType: 'rabbit', x: 294, y: 140, scale: 0.92 },
+  { themeId: 'blossom', petType: 'cat', x: 179, y: 116, scale: 1.16 },
+] as const;
+
+function createHeroDrawing(mood: Mood): Drawing {
+  const islets = ISLETS.map(({ themeId, petType, ...placement }) =>
+    createGroup(
+      placement,
+      ...createThemeIslet(themeId, -16),
+      createGroup(
+        { x: 19, y: 6, scale: 0.52 },
+        ...createPetDrawing(petType, mood),
+      ),
+    ),
+  );
+  return [...HALO, ...islets];
+}
+
+/** The three premium themes, each with a pet in `mood`. */
+export const PremiumHero = memo(function PremiumHeroView({
+  mood,
+}: {
+  mood: Mood;
+}) {
   const frame = useSafeAreaFrame();
-  const height =
-    frame.height *
-    SCREEN_HEIGHT_FRACTION[isCelebrating ? 'celebration' : 'offer'];
-  const mood = isCelebrating ? 'bouncy' : 'calm';
-  const sideWidth = height * 0.5;
   return (
-    <View style={[styles.hero, { height }]}>
-      <SkyBackdrop themeId="blossom" />
-      <View style={styles.sideIsland}>
-        <IslandPortrait themeId="autumn" width={sideWidth} mood={mood} />
-      </View>
-      <View style={styles.centerIsland}>
-        <IslandPortrait
-          themeId="blossom"
-          width={height * 0.8}
-          petType="cat"
-          mood={mood}
-        />
-      </View>
-      <View style={styles.sideIsland}>
-        <IslandPortrait
-          themeId="aurora"
-          width={sideWidth}
-          petType="rabbit"
-          mood={mood}
+    <View style={styles.hero}>
+      <SkyBackdrop themeId="aurora" />
+      <View>
+        <SvgDrawing
+          drawing={createHeroDrawing(mood)}
+          viewBox={VIEW_BOX}
+          width={Math.min(frame.width - 2 * spacing.lg, MAX_DRAWING_WIDTH)}
         />
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  hero: {
-    flexDirection: 'row',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: radii.sheet,
-  },
-  centerIsland: { alignSelf: 'flex-start' },
-  sideIsland: { alignSelf: 'flex-end' },
+  hero: { alignItems: 'center', overflow: 'hidden', borderRadius: radii.sheet },
 });

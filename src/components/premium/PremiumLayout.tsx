@@ -23,7 +23,7 @@ export function PremiumLayout({ heading, footer, onClose, children }: Props) {
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <ScrollView contentContainerStyle={styles.content}>
-        <PremiumHero isCelebrating={heading !== 'offer'} />
+        <PremiumHero mood={heading === 'offer' ? 'calm' : 'bouncy'} />
         <View style={styles.heading}>
           <AppText
             role="heading"

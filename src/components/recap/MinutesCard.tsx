@@ -12,6 +12,7 @@ import { GOAL_APPEARANCE } from '../common/GoalSwitch';
 import { Touchable } from '../common/Touchable';
 import { DailyMinutesChart } from './DailyMinutesChart';
 import { formatLocalDate } from './formatRecapDates';
+import { Quantity } from './Quantity';
 
 interface GoalTotalProps {
   goal: Goal;
@@ -63,9 +64,11 @@ export function MinutesCard({ week }: { week: WeekRecap }) {
         <AppText variant="caption" color="foregroundMuted">
           {t(`recap.total.${wording}`)}
         </AppText>
-        <AppText variant="display" numberOfLines={1} adjustsFontSizeToFit>
-          {formatMinutes(week.minutes[goal])}
-        </AppText>
+        <Quantity
+          text={formatMinutes(week.minutes[goal])}
+          numberVariant="display"
+          unitVariant="heading"
+        />
         <AppText variant="caption" color="foregroundMuted">
           {peakDay
             ? t(`recap.peakDay.${wording}`, {

@@ -16,7 +16,7 @@ export function WeekDetails({ week }: { week: WeekRecap }) {
       <WeekStatistics week={week} />
       <WeekWeatherCard weather={week.weather} />
       <AppText variant="footnote" color="foregroundMuted" isCentered>
-        {t('recap.streakExplanation', {
+        {t('recap.streak.explanation', {
           minutes: toFullMinutes(STREAK_MIN_SUN_SECONDS),
         })}
       </AppText>

@@ -1,48 +1,50 @@
+import type { LucideIcon } from 'lucide-react-native';
 import Flame from 'lucide-react-native/icons/flame';
 import Footprints from 'lucide-react-native/icons/footprints';
-import Route from 'lucide-react-native/icons/route';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useUnits } from '../../hooks/useUnits';
-import { measureDistance } from '../../i18n/formatters';
+import { formatDistance } from '../../i18n/formatters';
 import type { WeekRecap } from '../../lib/recap/weekRecap';
+import type { Palette } from '../../styles/palettes';
 import { useTheme } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { RayIcon } from '../common/RayIcon';
-
-const ICON_SIZE = 22;
+import { Quantity } from './Quantity';
 
 interface TileProps {
-  icon: ReactNode;
+  icon: LucideIcon;
+  color: keyof Palette;
   label: string;
-  value: string | number;
-  unit?: string;
+  quantity: string;
+  detail: string;
 }
 
-function StatisticTile({ icon, label, value, unit }: TileProps) {
+function StatisticTile({
+  icon: Icon,
+  color,
+  label,
+  quantity,
+  detail,
+}: TileProps) {
+  const { colors } = useTheme();
   return (
     <Card
       accessible
       role="group"
-      aria-label={`${label}: ${value} ${unit ?? ''}`.trim()}
+      aria-label={`${label}: ${quantity}, ${detail}`}
       style={styles.tile}
     >
-      <View style={styles.valueRow}>
-        <AppText variant="number" style={styles.value}>
-          {value}
-          {unit !== undefined && (
-            <AppText variant="caption" color="foregroundMuted">
-              {` ${unit}`}
-            </AppText>
-          )}
+      <View style={styles.labelRow}>
+        <Icon size={17} color={colors[color]} />
+        <AppText variant="captionStrong" color={color}>
+          {label}
         </AppText>
-        <View>{icon}</View>
       </View>
-      <AppText variant="caption" color="foregroundMuted">
-        {label}
+      <Quantity text={quantity} numberVariant="number" unitVariant="caption" />
+      <AppText variant="footnote" color="foregroundMuted">
+        {detail}
       </AppText>
     </Card>
   );
@@ -50,38 +52,37 @@ function StatisticTile({ icon, label, value, unit }: TileProps) {
 
 export function WeekStatistics({ week }: { week: WeekRecap }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const units = useUnits();
   return (
-    <View style={styles.grid}>
+    <View style={styles.tiles}>
       <StatisticTile
-        icon={<Flame size={ICON_SIZE} color={colors.sunText} />}
-        label={t('recap.streak')}
-        value={week.longestStreakDays}
-        unit={t('recap.streakUnit', { count: week.longestStreakDays })}
+        icon={Flame}
+        color="sunText"
+        label={t('recap.streak.label')}
+        quantity={t('recap.streak.days', { count: week.longestStreakDays })}
+        detail={t('recap.streak.detail')}
       />
       <StatisticTile
-        icon={<Footprints size={ICON_SIZE} color={colors.primary} />}
-        label={t('recap.walks', { count: week.walkCount })}
-        value={week.walkCount}
-      />
-      <StatisticTile
-        icon={<Route size={ICON_SIZE} color={colors.primary} />}
-        label={t('recap.distance')}
-        {...measureDistance(week.distanceM, units)}
-      />
-      <StatisticTile
-        icon={<RayIcon size={ICON_SIZE} />}
-        label={t('recap.rays')}
-        value={week.raysEarned}
+        icon={Footprints}
+        color="primary"
+        label={t('recap.walks.label')}
+        quantity={String(week.walkCount)}
+        detail={t('recap.walks.detail', {
+          distance: formatDistance(week.distanceM, units),
+          rays: t('common.rays', { count: week.raysEarned }),
+        })}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  tile: { flexGrow: 1, flexBasis: '40%', paddingVertical: spacing.md },
-  valueRow: { flexDirection: 'row', alignItems: 'center' },
-  value: { flex: 1 },
+  tiles: { flexDirection: 'row', gap: spacing.md },
+  tile: {
+    flex: 1,
+    gap: 2,
+    paddingVertical: spacing.md,
+    paddingRight: spacing.sm,
+  },
+  labelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

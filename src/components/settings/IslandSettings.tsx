@@ -53,7 +53,7 @@ export function IslandSettings({ onChange, onLockedChange }: Props) {
               isSelected={themeId === appliedThemeId}
               {...getLockProps(themeId === DEFAULT_THEME_ID, { themeId })}
             >
-              <ThemePreview themeId={themeId} islandWidth={54} />
+              <ThemePreview themeId={themeId} size={80} />
             </ChoiceTile>
           ))}
         </View>

@@ -1,19 +1,18 @@
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useControllers } from '../../hooks/useControllers';
 import { useAppliedPetType } from '../../hooks/usePremium';
-import { useTheme } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
 import { Notice } from '../common/Notice';
 import { SettingsRow } from './SettingsRow';
+import { SwitchIndicator } from './SwitchIndicator';
 
 export function ReminderRow() {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { location, reminder, settings } = useControllers();
   const petType = useAppliedPetType();
   const isEnabled = useStore(settings.store, state => state.notifyQuiet);
@@ -34,12 +33,7 @@ export function ReminderRow() {
         )}
         tone={hasFailed ? 'error' : undefined}
         onPress={() => change.run(!isEnabled)}
-        accessory={
-          // The whole row is the control, so the switch only shows its state.
-          <View aria-hidden style={styles.switch}>
-            <Switch value={isEnabled} trackColor={{ true: colors.primary }} />
-          </View>
-        }
+        accessory={<SwitchIndicator isOn={isEnabled} />}
       />
       {isRefused && (
         <Notice
@@ -58,6 +52,5 @@ export function ReminderRow() {
 }
 
 const styles = StyleSheet.create({
-  switch: { pointerEvents: 'none' },
   notice: { marginBottom: spacing.lg },
 });

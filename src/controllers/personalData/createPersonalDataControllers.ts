@@ -10,6 +10,7 @@ import { createReminderController } from './reminderController';
 
 /** Each comes before the controllers that it loads data through. */
 const RESETTABLE_NAMES = [
+  'walkTracker',
   'routePlanner',
   'shadowLayer',
   'tileLoader',

@@ -34,7 +34,7 @@ export const premium = {
   },
   plans: 'Plans',
   plan: { monthly: 'Monthly', yearly: 'Yearly' },
-  period: { monthly: 'a\u00a0month', yearly: 'a\u00a0year' },
+  period: { monthly: 'a month', yearly: 'a year' },
   trialDays_one: '{{count}} day free',
   trialDays_other: '{{count}} days free',
   loadingPlans: 'Loading plans…',

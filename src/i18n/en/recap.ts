@@ -42,15 +42,15 @@ export const recap = {
     pastBody: 'Your {{pet}} had a good long rest.',
     action: 'Plan a walk',
   },
-  streak: 'Sun streak',
-  streakUnit_one: 'day',
-  streakUnit_other: 'days',
-  streakExplanation:
-    'Sun streak is the week’s longest run of days with a walk of {{minutes}} sun minutes or more.',
-  walks_one: 'Walk',
-  walks_other: 'Walks',
-  distance: 'Distance',
-  rays: 'Rays earned',
+  streak: {
+    label: 'Sun streak',
+    days_one: '{{count}} day',
+    days_other: '{{count}} days',
+    detail: 'Longest of the week',
+    explanation:
+      'A day joins your sun streak with one walk of {{minutes}} sun minutes.',
+  },
+  walks: { label: 'Walks', detail: '{{distance}} · {{rays}}' },
   weather: {
     condition: '{{condition}} most often',
     noCondition: 'Weather on your walks',

@@ -19,7 +19,7 @@ export const settings = {
   lockedChoice: '{{name}}, needs Premium',
   reminder: {
     title: 'Quiet {{pet}} reminder',
-    description: 'One gentle note, in daytime, after 3 days without a walk',
+    description: 'One gentle note after 3 days without a walk',
     refusedTitle: 'Notifications are off for Sunny Route',
     refusedBody: 'Allow them in your phone’s settings to get the reminder.',
     channelName: 'Quiet pet reminder',

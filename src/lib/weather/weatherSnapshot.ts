@@ -20,8 +20,6 @@ export interface WeatherSnapshot {
 
 const OVERCAST_CLOUD_COVER_PCT = 80;
 
-export function isOvercast(
-  weather: Pick<WeatherSnapshot, 'cloudCoverPct'> | null,
-): boolean {
+export function isOvercast(weather: WeatherSnapshot | null): boolean {
   return (weather?.cloudCoverPct ?? 0) >= OVERCAST_CLOUD_COVER_PCT;
 }
