@@ -1,4 +1,5 @@
 import {
+  addOffsetRoutes,
   getOffsetWaypoints,
   ROUTE_COUNT,
   selectDistinctRoutes,
@@ -43,17 +44,17 @@ export async function requestRouteOptions(
   }
 
   const alternatives = await requestScoredRoutes();
-  if (alternatives.length === 0) {
+  const [shortest] = alternatives;
+  if (shortest === undefined) {
     throw new RoutingError('noRoute', 'directions returned no path');
   }
   let routes = selectDistinctRoutes(alternatives);
   if (routes.length < ROUTE_COUNT) {
     const offsetRoutes: RouteOption[] = [];
-    for (const via of getOffsetWaypoints(routes[0])) {
+    for (const via of getOffsetWaypoints(shortest)) {
       offsetRoutes.push(...(await requestScoredRoutes(via)));
     }
-    offsetRoutes.sort((a, b) => a.distanceM - b.distanceM);
-    routes = selectDistinctRoutes([...routes, ...offsetRoutes]);
+    routes = addOffsetRoutes(routes, offsetRoutes, shortest);
   }
   const viaNames = chooseViaNames(routes);
   return routes.map((route, index) => ({ ...route, viaName: viaNames[index] }));

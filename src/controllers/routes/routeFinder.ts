@@ -1,5 +1,5 @@
 import type { LatLon } from '../../lib/geo/coordinates';
-import { createProjection } from '../../lib/geo/projection';
+import { createRouteProjection } from '../../lib/routing/routeProjection';
 import { getTilesNear } from '../../lib/geo/tiles';
 import {
   getRemainingPath,
@@ -68,7 +68,7 @@ function createShadowMap(
   tiles: readonly BuildingTile[],
   origin: LatLon,
 ): ShadowMap {
-  const projection = createProjection(origin);
+  const projection = createRouteProjection(origin);
   return { projection, shadowIndex: createShadowIndex(tiles, projection) };
 }
 

@@ -1,4 +1,6 @@
 import { getBearingDeg, offsetPosition, type LatLon } from '../geo/coordinates';
+import { GOALS } from '../sun/goal';
+import { rankRoutes } from './ranking';
 import { measureGeometry } from './routeGeometry';
 import type { RouteOption, RoutePath } from './routeOption';
 import { isSameRoute } from './routeOverlap';
@@ -21,28 +23,57 @@ function getSunDistanceM({ sunFraction, distanceM }: RouteOption): number {
   return sunFraction * distanceM;
 }
 
-/**
- * Returns up to three distinct routes. `candidates` starts with the shortest,
- * and an earlier candidate wins over a later one that counts as the same.
- */
-export function selectDistinctRoutes(
+function isAcceptable(candidate: RouteOption, shortest: RouteOption): boolean {
+  // A long detour can have a lower share of sun and still more minutes in it.
+  const isFalselyShadier =
+    candidate.sunFraction < shortest.sunFraction &&
+    getSunDistanceM(candidate) > getSunDistanceM(shortest);
+  return (
+    !isFalselyShadier &&
+    candidate.distanceM <= shortest.distanceM * MAX_OFFSET_DETOUR_RATIO
+  );
+}
+
+function appendDistinctRoutes(
+  routes: readonly RouteOption[],
   candidates: readonly RouteOption[],
 ): RouteOption[] {
-  const [shortest] = candidates;
-  const selected: RouteOption[] = [];
-  for (const candidate of candidates) {
-    // A long detour can have the lowest share of sun and still more minutes in it.
-    const isFalselyShadiest =
-      selected.every(route => candidate.sunFraction < route.sunFraction) &&
-      getSunDistanceM(candidate) > getSunDistanceM(shortest);
-    if (
+  return candidates.reduce(
+    (selected, candidate) =>
       selected.length < ROUTE_COUNT &&
-      candidate.distanceM <= shortest.distanceM * MAX_OFFSET_DETOUR_RATIO &&
-      !isFalselyShadiest &&
-      !selected.some(route => isSameRoute(route, candidate))
-    ) {
-      selected.push(candidate);
-    }
-  }
-  return selected;
+      !selected.some(
+        route => route === candidate || isSameRoute(route, candidate),
+      )
+        ? [...selected, candidate]
+        : selected,
+    [...routes],
+  );
+}
+
+/**
+ * Returns up to three distinct routes of `alternatives`, which starts with the
+ * shortest. Of two that count as one, the better for a goal stands for both.
+ */
+export function selectDistinctRoutes(
+  alternatives: readonly RouteOption[],
+): RouteOption[] {
+  const acceptable = alternatives.filter(route =>
+    isAcceptable(route, alternatives[0]),
+  );
+  const extremes = GOALS.map(goal => rankRoutes(acceptable, goal)[0]);
+  return appendDistinctRoutes([], [...extremes, ...acceptable]);
+}
+
+/** Fills `routes` up to three with the offset routes, the shorter one first. */
+export function addOffsetRoutes(
+  routes: readonly RouteOption[],
+  offsetRoutes: readonly RouteOption[],
+  shortest: RouteOption,
+): RouteOption[] {
+  return appendDistinctRoutes(
+    routes,
+    offsetRoutes
+      .filter(route => isAcceptable(route, shortest))
+      .sort((a, b) => a.distanceM - b.distanceM),
+  );
 }

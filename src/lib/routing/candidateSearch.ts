@@ -1,5 +1,5 @@
 import type { LatLon } from '../geo/coordinates';
-import { GOALS } from '../sun/goal';
+import type { Goal } from '../sun/goal';
 import { isDaylight } from '../sun/sunPosition';
 import { buildPathTree, getPathToRoot, removeSpurs } from './centerlineSearch';
 import { createGoalCosts, getLengthCost, GOAL_COST_PER_M } from './linkCosts';
@@ -17,6 +17,9 @@ import type { TripNetwork } from './tripNetwork';
 export const MAX_DETOUR_RATIO = 1.2;
 /** Paths to a corner whose lengths differ by less than this share of the route count as equally long. */
 const LENGTH_RESOLUTION_RATIO = 0.04;
+
+/** A path's links are a little longer than its cleaned line, which the limit applies to. */
+const UNCLEANED_LENGTH_RATIO = 1.03;
 
 function getCoveredRanges({ traversals }: RouteLine): DistanceRange[] {
   return traversals
@@ -39,11 +42,28 @@ function createShortestQuery(network: TripNetwork): SearchQuery {
     start: network.start,
     end: network.end,
     remainingLengthsM: network.treeToEnd.lengthsM,
-    maxLengthM: Infinity,
     lengthResolutionM: Infinity,
     minCostPerM: 1,
     getLinkCost: getLengthCost,
   };
+}
+
+/** Returns the line of the cheapest path that is at most `maxDistanceM` long. */
+function searchLine(
+  query: SearchQuery,
+  maxDistanceM: number,
+  { shadowIndex }: TripNetwork,
+  yieldIfDue: () => Promise<void>,
+): Promise<RouteLine | null> {
+  return searchSidewalks(
+    query,
+    maxDistanceM * UNCLEANED_LENGTH_RATIO,
+    traversals => {
+      const line = buildRouteLine(traversals, shadowIndex);
+      return line.distanceM <= maxDistanceM ? line : null;
+    },
+    yieldIfDue,
+  );
 }
 
 /** Returns the shortest path, followed in daylight by the sunniest and the shadiest. */
@@ -53,40 +73,49 @@ export async function searchCandidatePaths(
   yieldIfDue: () => Promise<void>,
 ): Promise<RoutePath[]> {
   const shortestQuery = createShortestQuery(network);
-  const shortest = await searchSidewalks(
+  const shortest = await searchLine(
     shortestQuery,
-    buildRouteLine,
+    Infinity,
+    network,
     yieldIfDue,
   );
   if (shortest === null) {
     throw new RoutingError('noRoute', 'No sidewalk connects start and end');
   }
-  const lines = [shortest];
-  const maxDistanceM = shortest.distanceM * MAX_DETOUR_RATIO;
+  const goalCosts = createGoalCosts(trip, network.shadowIndex);
+  const lengthResolutionM = shortest.distanceM * LENGTH_RESOLUTION_RATIO;
+  let maxDistanceM = shortest.distanceM * MAX_DETOUR_RATIO;
+
+  async function searchGoalLine(goal: Goal): Promise<RouteLine | null> {
+    const query = {
+      ...shortestQuery,
+      lengthResolutionM,
+      minCostPerM: GOAL_COST_PER_M,
+      getLinkCost: goalCosts[goal],
+    };
+    const line = await searchLine(query, maxDistanceM, network, yieldIfDue);
+    // With more crossings, a goal's line can undercut the shortest and so tighten the limit.
+    maxDistanceM = Math.min(
+      maxDistanceM,
+      (line?.distanceM ?? Infinity) * MAX_DETOUR_RATIO,
+    );
+    return line;
+  }
+
   const hasDaylight = [0, maxDistanceM].some(distanceM =>
     isDaylight(getSunOnArrival(trip.origin, trip.departureAt, distanceM)),
   );
-  const goalCosts = createGoalCosts(trip, network.shadowIndex);
-  for (const goal of hasDaylight ? GOALS : []) {
-    const line = await searchSidewalks(
-      {
-        ...shortestQuery,
-        maxLengthM: maxDistanceM * 1.01,
-        lengthResolutionM: shortest.distanceM * LENGTH_RESOLUTION_RATIO,
-        minCostPerM: GOAL_COST_PER_M,
-        getLinkCost: goalCosts[goal],
-      },
-      traversals => {
-        const candidate = buildRouteLine(traversals);
-        return candidate.distanceM <= maxDistanceM ? candidate : null;
-      },
-      yieldIfDue,
-    );
-    if (line !== null) {
-      lines.push(line);
-    }
+  if (!hasDaylight) {
+    return [toRoutePath(shortest, network)];
   }
-  return lines.map(line => toRoutePath(line, network));
+  let sunniest = await searchGoalLine('sun');
+  const shadiest = await searchGoalLine('shade');
+  if (sunniest !== null && sunniest.distanceM > maxDistanceM) {
+    sunniest = await searchGoalLine('sun');
+  }
+  return [shortest, sunniest, shadiest].flatMap(line =>
+    line === null ? [] : toRoutePath(line, network),
+  );
 }
 
 /** Returns the shortest path along the way nearest to `via`, without a spur, or no path. */
@@ -120,7 +149,7 @@ export async function searchViaPaths(
       ...getPathToRoot(treeToEnd, getOtherEnd(viaEdge, entry)),
     ]),
   );
-  const line = await searchSidewalks(
+  const line = await searchLine(
     {
       ...createShortestQuery(network),
       getLinkCost: link =>
@@ -128,7 +157,8 @@ export async function searchViaPaths(
           ? getLengthCost(link)
           : Infinity,
     },
-    buildRouteLine,
+    Infinity,
+    network,
     yieldIfDue,
   );
   return line === null ? [] : [toRoutePath(line, network)];

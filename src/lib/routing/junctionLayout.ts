@@ -1,5 +1,6 @@
 import type { PlanarPoint } from '../geo/projection';
 import { getDirection } from './polyline';
+import type { StreetSide } from './routeOption';
 import { hasSides } from './sidewalkOffsets';
 import type { Junction, StreetEdge } from './streetGraph';
 
@@ -19,12 +20,22 @@ export interface Arm {
   angleRad: number;
 }
 
-export function createArm(junction: Junction, edge: StreetEdge): Arm {
-  const isOutgoing = edge.from === junction;
-  const nextPoint = edge.points[isOutgoing ? 1 : edge.points.length - 2];
-  const direction = getDirection(junction.point, nextPoint);
+/** Returns the unit vector along which `edge` leaves `junction`. */
+export function getArmDirection(
+  junction: Junction,
+  edge: StreetEdge,
+): PlanarPoint {
+  const { from, points } = edge;
+  return getDirection(
+    junction.point,
+    points[from === junction ? 1 : points.length - 2],
+  );
+}
+
+function createArm(junction: Junction, edge: StreetEdge): Arm {
+  const direction = getArmDirection(junction, edge);
   const angleRad = Math.atan2(direction[1], direction[0]);
-  return { edge, isOutgoing, direction, angleRad };
+  return { edge, isOutgoing: edge.from === junction, direction, angleRad };
 }
 
 /** Returns the streets with two sides at `junction`, counter-clockwise. */
@@ -36,20 +47,25 @@ export function getStreetArms(junction: Junction): Arm[] {
 }
 
 /**
- * Returns the corner that a path leaving at `angleRad` starts from.
- * Corner i lies between street arms i and i + 1.
+ * Returns the corner at which `side` of `edge` ends, or a path when `side` is
+ * null. Corner i lies between street arms i and i + 1.
  */
 export function getCornerIndex(
+  junction: Junction,
   streetArms: readonly Arm[],
-  angleRad: number,
+  edge: StreetEdge,
+  side: StreetSide | null,
 ): number {
-  let cornerIndex = streetArms.length - 1;
-  for (let index = 0; index < streetArms.length; index++) {
-    if (streetArms[index].angleRad <= angleRad) {
-      cornerIndex = index;
-    }
+  let nextArmIndex: number;
+  if (side === null) {
+    const { angleRad } = createArm(junction, edge);
+    nextArmIndex = streetArms.filter(arm => arm.angleRad <= angleRad).length;
+  } else {
+    const armIndex = streetArms.findIndex(arm => arm.edge === edge);
+    const isOutwardLeft = (edge.from === junction) === (side === 'left');
+    nextArmIndex = isOutwardLeft ? armIndex + 1 : armIndex;
   }
-  return cornerIndex;
+  return (nextArmIndex + streetArms.length - 1) % streetArms.length;
 }
 
 /** Returns where the left sidewalk of `arm` meets the right one of `nextArm`. */

@@ -4,18 +4,18 @@ import type { SunPosition } from '../sun/sunPosition';
 import { getAvoidancePenaltyM } from './centerlineSearch';
 import { samplePolyline } from './polyline';
 import { getSunOnArrival } from './scoring';
-import type { Link } from './sidewalkGraph';
+import type { Link } from './sidewalkLinks';
 import type { Trip } from './trip';
 
-const SAMPLE_SPACING_M = 12;
+const SAMPLE_SPACING_M = 10;
 /** The sun moves a quarter of a degree while the walker covers this distance. */
 const SUN_UPDATE_DISTANCE_M = 80;
 /** For the shortest route: metres of detour that avoiding one crossing is worth. */
 const CROSSING_PENALTY_M = 10;
 /** For a goal: metres in the wrong condition that avoiding one crossing is worth. */
-const GOAL_CROSSING_PENALTY_M = 5;
+const GOAL_CROSSING_PENALTY_M = 3;
 /** For a goal: the cost of any metre, relative to a metre in the wrong condition. */
-export const GOAL_COST_PER_M = 0.1;
+export const GOAL_COST_PER_M = 0.05;
 
 /** Metres in each condition. Those inside a footprint count for neither. */
 type LinkExposure = Record<Goal, number>;

@@ -1,18 +1,24 @@
 import type { PlanarPoint } from '../geo/projection';
+import type { ShadowIndex } from '../sun/shadowIndex';
 import {
   getCumulativeLengthsM,
   getDirection,
   getDistanceToSegmentM,
   getLengthM,
+  interpolatePoint,
 } from './polyline';
 import type { DistanceRange } from './routeOption';
 import type { Traversal } from './sidewalkSearch';
 
-const MIN_SEGMENT_LENGTH_M = 0.1;
 /** A turn sharper than about 110 degrees, beside a segment this short, is an overshoot. */
 const MAX_SPIKE_COSINE = -0.35;
 const MAX_SPIKE_LENGTH_M = 8;
-const SIMPLIFICATION_TOLERANCE_M = 0.4;
+/** A walker steps across a gap this narrow rather than go this many times as far around it. */
+const MAX_SHORTCUT_LENGTH_M = 9;
+const MIN_HOOK_RATIO = 1.7;
+const MAX_HOOK_LENGTH_M = 50;
+const MIN_SEGMENT_LENGTH_M = 0.1;
+const SIMPLIFICATION_TOLERANCE_M = 0.8;
 
 interface Vertex {
   point: PlanarPoint;
@@ -40,24 +46,68 @@ function isSpike(before: PlanarPoint, tip: PlanarPoint, after: PlanarPoint) {
   return inbound[0] * outbound[0] + inbound[1] * outbound[1] < MAX_SPIKE_COSINE;
 }
 
-/** Overshoots arise where junctions lie closer together than a street is wide. */
-function removeSpikes(points: readonly PlanarPoint[]): Vertex[] {
+/** Returns the first of `kept` from which the line hooks or loops back to `vertex`, or -1. */
+function findHookStart(
+  kept: readonly Vertex[],
+  vertex: Vertex,
+  shadowIndex: ShadowIndex,
+): number {
+  let startIndex = -1;
+  let aroundM = 0;
+  let next = vertex.point;
+  for (let index = kept.length - 1; index >= 0; index--) {
+    const { point } = kept[index];
+    aroundM += getLengthM(point, next);
+    if (aroundM > MAX_HOOK_LENGTH_M) {
+      break;
+    }
+    const gapM = getLengthM(point, vertex.point);
+    if (
+      gapM <= MAX_SHORTCUT_LENGTH_M &&
+      aroundM > gapM * MIN_HOOK_RATIO &&
+      !shadowIndex.isInsideFootprint(
+        ...interpolatePoint(point, vertex.point, 0.5),
+      )
+    ) {
+      startIndex = index;
+    }
+    next = point;
+  }
+  return startIndex;
+}
+
+/** Spikes, hooks and loops arise where junctions lie closer together than a street is wide. */
+function removeKinks(
+  points: readonly PlanarPoint[],
+  shadowIndex: ShadowIndex,
+): Vertex[] {
   const linkDistancesM = getCumulativeLengthsM(points);
   const kept: Vertex[] = [];
+  const endsAt = (point: PlanarPoint) =>
+    kept.length > 0 &&
+    getLengthM(kept[kept.length - 1].point, point) < MIN_SEGMENT_LENGTH_M;
+
   points.forEach((point, index) => {
-    const isDuplicate = () =>
-      kept.length > 0 &&
-      getLengthM(kept[kept.length - 1].point, point) < MIN_SEGMENT_LENGTH_M;
+    if (endsAt(point)) {
+      return;
+    }
+    const vertex = { point, linkDistanceM: linkDistancesM[index] };
+    const hookStartIndex = findHookStart(kept, vertex, shadowIndex);
+    if (hookStartIndex >= 0) {
+      kept.length = hookStartIndex + 1;
+    }
     while (
       kept.length >= 2 &&
-      !isDuplicate() &&
-      isSpike(kept[kept.length - 2].point, kept[kept.length - 1].point, point)
+      (endsAt(point) ||
+        isSpike(
+          kept[kept.length - 2].point,
+          kept[kept.length - 1].point,
+          point,
+        ))
     ) {
       kept.pop();
     }
-    if (!isDuplicate()) {
-      kept.push({ point, linkDistanceM: linkDistancesM[index] });
-    }
+    kept.push(vertex);
   });
   return kept;
 }
@@ -89,14 +139,14 @@ function simplifyVertices(vertices: readonly Vertex[]): Vertex[] {
 }
 
 /** Joins the links of a path into one clean line. */
-export function buildRouteLine(traversals: readonly Traversal[]): RouteLine {
-  const vertices = simplifyVertices(
-    removeSpikes(
-      traversals.flatMap(({ link, isForward }) =>
-        isForward ? link.points : [...link.points].reverse(),
-      ),
-    ),
+export function buildRouteLine(
+  traversals: readonly Traversal[],
+  shadowIndex: ShadowIndex,
+): RouteLine {
+  const linkPoints = traversals.flatMap(({ link, isForward }) =>
+    isForward ? link.points : [...link.points].reverse(),
   );
+  const vertices = simplifyVertices(removeKinks(linkPoints, shadowIndex));
   const points = vertices.map(({ point }) => point);
   const lengthsM = getCumulativeLengthsM(points);
 

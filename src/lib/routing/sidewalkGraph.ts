@@ -1,48 +1,16 @@
 import type { PlanarPoint } from '../geo/projection';
 import type { ShadowIndex } from '../sun/shadowIndex';
 import {
-  createArm,
   getCornerIndex,
   getCornerPoint,
   getStreetArms,
   type Arm,
 } from './junctionLayout';
-import {
-  getPolylineLengthM,
-  interpolatePoint,
-  offsetPolyline,
-  slicePolyline,
-} from './polyline';
+import { getDirection, getPolylineLengthM, interpolatePoint } from './polyline';
 import type { StreetSide } from './routeOption';
+import { getLinkPoints, type Corner, type Link } from './sidewalkLinks';
 import { findSidewalkOffsetM, hasSides } from './sidewalkOffsets';
-import type { Junction, StreetEdge } from './streetGraph';
-
-/** The length over which a link leaves its corner and reaches its own line. */
-const TRANSITION_LENGTH_M = 3;
-
-/** The pavement between two neighbouring streets at a junction. */
-export interface Corner {
-  /** Unique within the graph. */
-  index: number;
-  junction: Junction;
-  point: PlanarPoint;
-  links: Link[];
-}
-
-/** A sidewalk, a path or a street crossing. It is walkable in both directions. */
-export interface Link {
-  /** Unique within the graph. */
-  index: number;
-  /** The edge that the link follows, or the one that it crosses. */
-  edge: StreetEdge;
-  isCrossing: boolean;
-  /** The side of `edge`, looking from `from` to `to`. Null for a path or a crossing. */
-  side: StreetSide | null;
-  from: Corner;
-  to: Corner;
-  points: PlanarPoint[];
-  lengthM: number;
-}
+import type { Junction, StreetEdge, StreetGraph } from './streetGraph';
 
 interface Layout {
   streetArms: Arm[];
@@ -59,40 +27,30 @@ function allowsCrossing({ edges, isCrossing }: Junction): boolean {
   );
 }
 
-/** Returns how far `corner` lies along `arm`, where the link's own line begins. */
-function getSetbackM({ point, junction }: Corner, { direction }: Arm): number {
-  if (point === junction.point) {
-    return 0;
-  }
-  const alongM =
-    (point[0] - junction.point[0]) * direction[0] +
-    (point[1] - junction.point[1]) * direction[1];
-  return Math.max(alongM, 0) + TRANSITION_LENGTH_M;
-}
-
 /**
  * Creates the graph that a pedestrian walks, over the edges that `isUsable`
- * accepts. It is built on demand, as a search visits a small part of the tiles.
+ * accepts. It is built on demand, as a search visits a small part of `graph`.
  */
 export function createSidewalkGraph(
+  graph: StreetGraph,
   shadowIndex: ShadowIndex,
   isUsable: (edge: StreetEdge) => boolean,
 ) {
-  const layouts = new Map<Junction, Layout>();
+  const layouts = new Array<Layout | undefined>(graph.junctions.length);
   const offsetsM = {
-    left: new Map<StreetEdge, number>(),
-    right: new Map<StreetEdge, number>(),
+    left: new Array<number | undefined>(graph.edges.length),
+    right: new Array<number | undefined>(graph.edges.length),
   };
+  const isEdgeVisited = new Uint8Array(graph.edges.length);
   let cornerCount = 0;
   let linkCount = 0;
 
   function getOffsetM(edge: StreetEdge, side: StreetSide): number {
-    let offsetM = offsetsM[side].get(edge);
-    if (offsetM === undefined) {
-      offsetM = findSidewalkOffsetM(edge, side, shadowIndex);
-      offsetsM[side].set(edge, offsetM);
-    }
-    return offsetM;
+    return (offsetsM[side][edge.index] ??= findSidewalkOffsetM(
+      edge,
+      side,
+      shadowIndex,
+    ));
   }
 
   function placeCorner(center: PlanarPoint, arm: Arm, next: Arm): PlanarPoint {
@@ -106,6 +64,10 @@ export function createSidewalkGraph(
     return shadowIndex.isInsideFootprint(point[0], point[1])
       ? interpolatePoint(center, point, 0.5)
       : point;
+  }
+
+  function createCorner(junction: Junction, point: PlanarPoint): Corner {
+    return { index: cornerCount++, junction, point, links: [] };
   }
 
   function addLink(
@@ -123,33 +85,28 @@ export function createSidewalkGraph(
       from,
       to,
       points,
-      lengthM: getPolylineLengthM(points),
+      lengthM:
+        points === edge.points ? edge.lengthM : getPolylineLengthM(points),
+      direction: getDirection(from.point, to.point),
     };
     from.links.push(link);
     to.links.push(link);
   }
 
-  function getLayout(junction: Junction): Layout {
-    const existing = layouts.get(junction);
-    if (existing) {
-      return existing;
-    }
+  function createLayout(junction: Junction): Layout {
     const streetArms = getStreetArms(junction);
     const armCount = streetArms.length;
-    const points =
-      armCount < 2
-        ? [junction.point]
-        : streetArms.map((arm, index) =>
-            placeCorner(
-              junction.point,
-              arm,
-              streetArms[(index + 1) % armCount],
-            ),
-          );
-    const corners = points.map(
-      (point): Corner => ({ index: cornerCount++, junction, point, links: [] }),
+    if (armCount < 2) {
+      const corner = createCorner(junction, junction.point);
+      return { streetArms, corners: [corner], hasAllLinks: false };
+    }
+    const corners = streetArms.map((arm, index) =>
+      createCorner(
+        junction,
+        placeCorner(junction.point, arm, streetArms[(index + 1) % armCount]),
+      ),
     );
-    if (armCount >= 2 && allowsCrossing(junction)) {
+    if (allowsCrossing(junction)) {
       // Two corners have one crossing between them, not one over each arm.
       for (let index = armCount === 2 ? 1 : 0; index < armCount; index++) {
         const from = corners[(index + armCount - 1) % armCount];
@@ -157,83 +114,59 @@ export function createSidewalkGraph(
         addLink(streetArms[index].edge, null, from, to, [from.point, to.point]);
       }
     }
-    const layout = { streetArms, corners, hasAllLinks: false };
-    layouts.set(junction, layout);
-    return layout;
+    return { streetArms, corners, hasAllLinks: false };
   }
 
-  /** `side` is relative to the direction of the arm's edge. */
+  function getLayout(junction: Junction): Layout {
+    return (layouts[junction.index] ??= createLayout(junction));
+  }
+
   function findCorner(
-    { streetArms, corners }: Layout,
-    arm: Arm,
+    junction: Junction,
+    edge: StreetEdge,
     side: StreetSide | null,
   ): Corner {
-    if (corners.length === 1) {
-      return corners[0];
-    }
-    if (side === null) {
-      return corners[getCornerIndex(streetArms, arm.angleRad)];
-    }
-    const armIndex = streetArms.findIndex(({ edge }) => edge === arm.edge);
-    const isOutwardLeft = arm.isOutgoing === (side === 'left');
-    return corners[
-      isOutwardLeft
-        ? armIndex
-        : (armIndex + corners.length - 1) % corners.length
-    ];
+    const { streetArms, corners } = getLayout(junction);
+    return corners.length === 1
+      ? corners[0]
+      : corners[getCornerIndex(junction, streetArms, edge, side)];
+  }
+
+  function addSideLink(edge: StreetEdge, side: StreetSide | null): void {
+    const from = findCorner(edge.from, edge, side);
+    const to = findCorner(edge.to, edge, side);
+    const offsetM = side === null ? 0 : getOffsetM(edge, side);
+    const leftM = side === 'right' ? -offsetM : offsetM;
+    addLink(edge, side, from, to, getLinkPoints(edge, from, to, leftM));
   }
 
   function addEdgeLinks(edge: StreetEdge): void {
-    const fromLayout = getLayout(edge.from);
-    const toLayout = getLayout(edge.to);
-    const fromArm = createArm(edge.from, edge);
-    const toArm = createArm(edge.to, edge);
-
-    function addSideLink(side: StreetSide | null): void {
-      const from = findCorner(fromLayout, fromArm, side);
-      const to = findCorner(toLayout, toArm, side);
-      const startM = getSetbackM(from, fromArm);
-      const endM = edge.lengthM - getSetbackM(to, toArm);
-      if (side === null && startM === 0 && endM === edge.lengthM) {
-        addLink(edge, side, from, to, edge.points);
-        return;
-      }
-      let line = startM < endM ? slicePolyline(edge.points, startM, endM) : [];
-      if (side !== null && line.length > 0) {
-        const offsetM = getOffsetM(edge, side);
-        line = offsetPolyline(line, side === 'left' ? offsetM : -offsetM);
-      }
-      addLink(edge, side, from, to, [from.point, ...line, to.point]);
+    if (isEdgeVisited[edge.index] || !isUsable(edge)) {
+      return;
     }
-
+    isEdgeVisited[edge.index] = 1;
     const { way } = edge;
     if (!hasSides(way)) {
-      addSideLink(null);
+      addSideLink(edge, null);
       return;
     }
     if (way.sidewalks !== 'right') {
-      addSideLink('left');
+      addSideLink(edge, 'left');
     }
     if (way.sidewalks !== 'left') {
-      addSideLink('right');
+      addSideLink(edge, 'right');
     }
   }
 
-  const linkedEdges = new Set<StreetEdge>();
   return {
     getCorners: (junction: Junction) => getLayout(junction).corners,
-    getLinks(corner: Corner): Link[] {
-      const layout = getLayout(corner.junction);
+    getLinks({ junction, links }: Corner): Link[] {
+      const layout = getLayout(junction);
       if (!layout.hasAllLinks) {
         layout.hasAllLinks = true;
-        for (const edge of corner.junction.edges) {
-          if (!linkedEdges.has(edge) && isUsable(edge)) {
-            linkedEdges.add(edge);
-            addEdgeLinks(edge);
-          }
-        }
+        junction.edges.forEach(addEdgeLinks);
       }
-      return corner.links;
+      return links;
     },
   };
 }

@@ -1,6 +1,7 @@
 import TinyQueue from 'tinyqueue';
 import { EXPANSIONS_PER_YIELD } from './centerlineSearch';
-import type { Corner, Link, SidewalkGraph } from './sidewalkGraph';
+import type { SidewalkGraph } from './sidewalkGraph';
+import type { Corner, Link } from './sidewalkLinks';
 import type { Junction } from './streetGraph';
 
 export interface SearchQuery {
@@ -9,7 +10,6 @@ export interface SearchQuery {
   end: Junction;
   /** Length of the shortest centreline path to `end`, by junction index. */
   remainingLengthsM: Float64Array;
-  maxLengthM: number;
   /** A costlier path to a corner is followed only when it is this much shorter. */
   lengthResolutionM: number;
   /** The least that a metre costs, which scales the A* estimate. */
@@ -33,6 +33,22 @@ interface Label {
   previous: Label | null;
 }
 
+/** The cost of a right angle, in metres. It keeps a path from hopping between parallel ways. */
+const TURN_COST = 1;
+/** Corners and crossings make a walk about this much longer than its centreline. */
+const SIDEWALK_LENGTH_RATIO = 1.04;
+
+function getTurnCost({ link: previous, corner }: Label, link: Link): number {
+  if (previous === null) {
+    return 0;
+  }
+  const dotProduct =
+    previous.direction[0] * link.direction[0] +
+    previous.direction[1] * link.direction[1];
+  const isSameOrientation = (previous.to === corner) === (link.from === corner);
+  return TURN_COST * (1 - (isSameOrientation ? dotProduct : -dotProduct));
+}
+
 function getTraversals(lastLabel: Label): Traversal[] {
   const traversals: Traversal[] = [];
   let label: Label | null = lastLabel;
@@ -53,13 +69,15 @@ function getTraversals(lastLabel: Label): Traversal[] {
  */
 export async function searchSidewalks<Result>(
   query: SearchQuery,
+  maxLengthM: number,
   acceptPath: (traversals: Traversal[]) => Result | null,
   yieldIfDue: () => Promise<void>,
 ): Promise<Result | null> {
-  const { sidewalks, start, end, remainingLengthsM, maxLengthM } = query;
+  const { sidewalks, start, end, remainingLengthsM } = query;
   const { lengthResolutionM, minCostPerM, getLinkCost } = query;
   /** By corner index, the length that a further label must stay below. */
   const lengthBoundsM: (number | undefined)[] = [];
+  const lastQueuedLabels: (Label | undefined)[] = [];
   const queue = new TinyQueue<Label>(
     sidewalks.getCorners(start).map(corner => ({
       corner,
@@ -81,14 +99,24 @@ export async function searchSidewalks<Result>(
       const remainingM = remainingLengthsM[corner.junction.index];
       if (
         lengthM >= (lengthBoundsM[corner.index] ?? Infinity) ||
-        lengthM + remainingM > maxLengthM
+        lengthM + remainingM * SIDEWALK_LENGTH_RATIO > maxLengthM
       ) {
         continue;
       }
-      const cost = label.cost + getLinkCost(link, label.lengthM);
+      const cost =
+        label.cost +
+        getLinkCost(link, label.lengthM) +
+        getTurnCost(label, link);
       const priority = cost + remainingM * minCostPerM;
-      if (priority < Infinity) {
-        queue.push({ corner, lengthM, cost, priority, link, previous: label });
+      const rival = lastQueuedLabels[corner.index];
+      const isDominated =
+        rival !== undefined &&
+        rival.cost <= cost &&
+        rival.lengthM - lengthResolutionM <= lengthM;
+      if (priority < Infinity && !isDominated) {
+        const next = { corner, lengthM, cost, priority, link, previous: label };
+        lastQueuedLabels[corner.index] = next;
+        queue.push(next);
       }
     }
   }

@@ -15,7 +15,7 @@ const MIN_STEP_LENGTH_M = 45;
 /** A shorter link is part of a junction, and says nothing about the street. */
 const MIN_DESCRIBED_LINK_LENGTH_M = 8;
 /** The heading at each end of a stretch is measured over this length. */
-const HEADING_LENGTH_M = 30;
+const HEADING_LENGTH_M = 45;
 const MIN_SLIGHT_TURN_DEG = 30;
 const MIN_TURN_DEG = 55;
 /** An unnamed path this close to a street, and about parallel, is its sidewalk. */
@@ -31,6 +31,22 @@ function getPointAt(line: RouteLine, distanceM: number): PlanarPoint {
 
 function getOppositeSide(side: StreetSide): StreetSide {
   return side === 'left' ? 'right' : 'left';
+}
+
+/** Narrows `edges` to a strip around `line`, so that each lookup scans few of them. */
+function findEdgesNearLine(
+  edges: readonly StreetEdge[],
+  { points }: RouteLine,
+): StreetEdge[] {
+  const axis = getDirection(points[0], points[points.length - 1]);
+  const getLeftM = (point: PlanarPoint) =>
+    point[1] * axis[0] - point[0] * axis[1];
+  const minLeftM = Math.min(...points.map(getLeftM)) - MAX_SIDEWALK_DISTANCE_M;
+  const maxLeftM = Math.max(...points.map(getLeftM)) + MAX_SIDEWALK_DISTANCE_M;
+  return edges.filter(({ from, lengthM }) => {
+    const leftM = getLeftM(from.point);
+    return leftM + lengthM >= minLeftM && leftM - lengthM <= maxLeftM;
+  });
 }
 
 function findParallelStreet(
@@ -171,10 +187,11 @@ export function buildSteps(
       !traversal.link.isCrossing &&
       getStretchLengthM(traversal) >= MIN_DESCRIBED_LINK_LENGTH_M,
   );
+  const nearbyEdges = findEdgesNearLine(namedEdges, line);
   const stretches = removeJogs(
     line,
     (described.length > 0 ? described : line.traversals).map(traversal =>
-      describeTraversal(line, traversal, namedEdges),
+      describeTraversal(line, traversal, nearbyEdges),
     ),
   );
   // A step begins where the previous stretch ends, so its cue comes before the jog or crossing.

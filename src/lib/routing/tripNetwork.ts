@@ -1,6 +1,5 @@
-import type { PlanarPoint } from '../geo/projection';
 import { buildPathTree } from './centerlineSearch';
-import { getDistanceToSegmentM } from './polyline';
+import { createCorridor } from './corridor';
 import { RoutingError } from './RoutingError';
 import type { RoutingMap } from './routingMap';
 import { createSidewalkGraph } from './sidewalkGraph';
@@ -16,20 +15,20 @@ export async function buildTripNetwork(
 ) {
   const origin = projection.toPlanar(trip.origin);
   const destination = projection.toPlanar(trip.destination);
-  const getLineDistanceM = (point: PlanarPoint) =>
-    getDistanceToSegmentM(origin, destination, point);
-
-  function isInCorridor({ points, lengthM }: StreetEdge): boolean {
-    return (
-      getLineDistanceM(points[0]) + lengthM <= corridorRadiusM ||
-      points.every(point => getLineDistanceM(point) <= corridorRadiusM)
-    );
-  }
-
-  const graph = await buildStreetGraph(streets, projection, yieldIfDue);
+  const { containsEdge, mayTouchWay } = createCorridor(
+    origin,
+    destination,
+    corridorRadiusM,
+    projection,
+  );
+  const graph = await buildStreetGraph(
+    streets.filter(mayTouchWay),
+    projection,
+    yieldIfDue,
+  );
   await yieldIfDue();
   const { start, end } = snapTripEnds(graph, origin, destination);
-  const treeToEnd = await buildPathTree(graph, end, isInCorridor, yieldIfDue);
+  const treeToEnd = await buildPathTree(graph, end, containsEdge, yieldIfDue);
   if (treeToEnd.lengthsM[start.index] === Infinity) {
     throw new RoutingError(
       'noRoute',
@@ -40,7 +39,7 @@ export async function buildTripNetwork(
   const isDeadEnd = ({ from, to }: StreetEdge) =>
     (from.edges.length === 1 && from !== start && from !== end) ||
     (to.edges.length === 1 && to !== start && to !== end);
-  const isUsable = (edge: StreetEdge) => !isDeadEnd(edge) && isInCorridor(edge);
+  const isUsable = (edge: StreetEdge) => !isDeadEnd(edge) && containsEdge(edge);
   return {
     graph,
     start,
@@ -49,7 +48,7 @@ export async function buildTripNetwork(
     isUsable,
     projection,
     shadowIndex,
-    sidewalks: createSidewalkGraph(shadowIndex, isUsable),
+    sidewalks: createSidewalkGraph(graph, shadowIndex, isUsable),
     namedEdges: graph.edges.filter(
       ({ way }) => way.name !== null && !way.isCovered,
     ),
