@@ -1,18 +1,21 @@
 import type { LatLon } from '../geo/coordinates';
 import type { Goal } from '../sun/goal';
 import { isDaylight } from '../sun/sunPosition';
-import { buildPathTree, getPathToRoot, removeSpurs } from './centerlineSearch';
-import { createGoalCosts, getLengthCost, GOAL_COST_PER_M } from './linkCosts';
+import {
+  createLinkCosts,
+  getLengthCost,
+  GOAL_COST_PER_M,
+  type LinkCost,
+} from './linkCosts';
 import { buildRouteLine, type RouteLine } from './routeLine';
 import type { DistanceRange, RoutePath } from './routeOption';
 import { RoutingError } from './RoutingError';
 import { getSunOnArrival } from './scoring';
 import { searchSidewalks, type SearchQuery } from './sidewalkSearch';
-import { findNearestEdge, MAX_SNAP_DISTANCE_M } from './snapping';
 import { buildSteps } from './steps';
-import { getOtherEnd } from './streetGraph';
 import type { Trip } from './trip';
 import type { TripNetwork } from './tripNetwork';
+import { findViaEdges } from './viaPath';
 
 export const MAX_DETOUR_RATIO = 1.2;
 /** Paths to a corner whose lengths differ by less than this share of the route count as equally long. */
@@ -36,7 +39,10 @@ function toRoutePath(line: RouteLine, network: TripNetwork): RoutePath {
   };
 }
 
-function createShortestQuery(network: TripNetwork): SearchQuery {
+function createShortestQuery(
+  network: TripNetwork,
+  getLinkCost: LinkCost,
+): SearchQuery {
   return {
     sidewalks: network.sidewalks,
     start: network.start,
@@ -44,7 +50,7 @@ function createShortestQuery(network: TripNetwork): SearchQuery {
     remainingLengthsM: network.treeToEnd.lengthsM,
     lengthResolutionM: Infinity,
     minCostPerM: 1,
-    getLinkCost: getLengthCost,
+    getLinkCost,
   };
 }
 
@@ -72,7 +78,8 @@ export async function searchCandidatePaths(
   network: TripNetwork,
   yieldIfDue: () => Promise<void>,
 ): Promise<RoutePath[]> {
-  const shortestQuery = createShortestQuery(network);
+  const costs = createLinkCosts(trip, network.shadowIndex);
+  const shortestQuery = createShortestQuery(network, costs.shortest);
   const shortest = await searchLine(
     shortestQuery,
     Infinity,
@@ -82,7 +89,6 @@ export async function searchCandidatePaths(
   if (shortest === null) {
     throw new RoutingError('noRoute', 'No sidewalk connects start and end');
   }
-  const goalCosts = createGoalCosts(trip, network.shadowIndex);
   const lengthResolutionM = shortest.distanceM * LENGTH_RESOLUTION_RATIO;
   let maxDistanceM = shortest.distanceM * MAX_DETOUR_RATIO;
 
@@ -91,7 +97,7 @@ export async function searchCandidatePaths(
       ...shortestQuery,
       lengthResolutionM,
       minCostPerM: GOAL_COST_PER_M,
-      getLinkCost: goalCosts[goal],
+      getLinkCost: costs[goal],
     };
     const line = await searchLine(query, maxDistanceM, network, yieldIfDue);
     // With more crossings, a goal's line can undercut the shortest and so tighten the limit.
@@ -118,48 +124,23 @@ export async function searchCandidatePaths(
   );
 }
 
-/** Returns the shortest path along the way nearest to `via`, without a spur, or no path. */
+/** Returns the shortest path past `via`, or no path. */
 export async function searchViaPaths(
   via: LatLon,
   network: TripNetwork,
   yieldIfDue: () => Promise<void>,
 ): Promise<RoutePath[]> {
-  const { graph, start, treeToEnd, isUsable, projection } = network;
-  const treeToStart = await buildPathTree(graph, start, isUsable, yieldIfDue);
-  const viaEdge = findNearestEdge(
-    graph.edges.filter(
-      edge =>
-        treeToStart.lengthsM[edge.from.index] < Infinity && isUsable(edge),
-    ),
-    projection.toPlanar(via),
-    MAX_SNAP_DISTANCE_M,
-  )?.edge;
-  if (viaEdge === undefined) {
-    return [];
-  }
-  const { from, to } = viaEdge;
-  const isForwardShorter =
-    treeToStart.lengthsM[from.index] + treeToEnd.lengthsM[to.index] <=
-    treeToStart.lengthsM[to.index] + treeToEnd.lengthsM[from.index];
-  const entry = isForwardShorter ? from : to;
-  const pathEdges = new Set(
-    removeSpurs(start, [
-      ...getPathToRoot(treeToStart, entry).reverse(),
-      viaEdge,
-      ...getPathToRoot(treeToEnd, getOtherEnd(viaEdge, entry)),
-    ]),
-  );
-  const line = await searchLine(
-    {
-      ...createShortestQuery(network),
-      getLinkCost: link =>
-        link.isCrossing || pathEdges.has(link.edge)
-          ? getLengthCost(link)
-          : Infinity,
-    },
-    Infinity,
+  const edges = await findViaEdges(
+    network.projection.toPlanar(via),
     network,
     yieldIfDue,
   );
+  if (edges === null) {
+    return [];
+  }
+  const query = createShortestQuery(network, link =>
+    link.isCrossing || edges.has(link.edge) ? getLengthCost(link) : Infinity,
+  );
+  const line = await searchLine(query, Infinity, network, yieldIfDue);
   return line === null ? [] : [toRoutePath(line, network)];
 }

@@ -84,24 +84,3 @@ export function getPathToRoot(
   }
   return edges;
 }
-
-/** Drops each stretch that returns to a junction it has passed: A-B-C-B-D becomes A-B-D. */
-export function removeSpurs(
-  start: Junction,
-  edges: readonly StreetEdge[],
-): StreetEdge[] {
-  const keptEdges: StreetEdge[] = [];
-  const junctions = [start];
-  for (const edge of edges) {
-    const next = getOtherEnd(edge, junctions[junctions.length - 1]);
-    const visitIndex = junctions.indexOf(next);
-    if (visitIndex < 0) {
-      junctions.push(next);
-      keptEdges.push(edge);
-    } else {
-      junctions.length = visitIndex + 1;
-      keptEdges.length = visitIndex;
-    }
-  }
-  return keptEdges;
-}

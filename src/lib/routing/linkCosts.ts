@@ -16,9 +16,14 @@ const CROSSING_PENALTY_M = 10;
 const GOAL_CROSSING_PENALTY_M = 3;
 /** For a goal: the cost of any metre, relative to a metre in the wrong condition. */
 export const GOAL_COST_PER_M = 0.05;
+/** For the shortest route: an uncovered way through a footprint is seldom a public one. */
+const FOOTPRINT_PENALTY_PER_M = 0.3;
 
-/** Metres in each condition. Those inside a footprint count for neither. */
-type LinkExposure = Record<Goal, number>;
+/** `walkedM` is the length of the path before `link`. Infinity forbids the link. */
+export type LinkCost = (link: Link, walkedM: number) => number;
+
+/** Metres in each condition. Those inside a footprint count for neither goal. */
+type LinkExposure = Record<Goal | 'footprint', number>;
 
 export function getLengthCost({ edge, isCrossing, lengthM }: Link): number {
   return (
@@ -33,9 +38,9 @@ function measureExposure(
   shadowIndex: ShadowIndex,
 ): LinkExposure {
   if (edge.way.isCovered && !isCrossing) {
-    return { sun: 0, shade: lengthM };
+    return { sun: 0, shade: lengthM, footprint: 0 };
   }
-  const exposure = { sun: 0, shade: 0 };
+  const exposure = { sun: 0, shade: 0, footprint: 0 };
   const samples = samplePolyline(points, lengthM, SAMPLE_SPACING_M);
   const pieceM = lengthM / samples.length;
   for (let index = 0; index < samples.length; index++) {
@@ -44,7 +49,9 @@ function measureExposure(
     const condition = shadowIndex.getExposure(x, y, sun);
     if (condition === 'sun') {
       exposure.sun += pieceM;
-    } else if (condition === 'shade' && !shadowIndex.isInsideFootprint(x, y)) {
+    } else if (shadowIndex.isInsideFootprint(x, y)) {
+      exposure.footprint += pieceM;
+    } else if (condition === 'shade') {
       exposure.shade += pieceM;
     }
   }
@@ -52,14 +59,14 @@ function measureExposure(
 }
 
 /**
- * Returns the cost function of each goal: mainly the metres spent in the other
- * condition. Both share one measurement per link, taken for the time at which
- * a search first reaches it.
+ * Returns the cost function of each search. A goal's cost is mainly the metres
+ * spent in the other condition. All share one measurement per link, taken for
+ * the time at which a search first reaches it.
  */
-export function createGoalCosts(
+export function createLinkCosts(
   { origin, departureAt }: Trip,
   shadowIndex: ShadowIndex,
-) {
+): Record<Goal | 'shortest', LinkCost> {
   const exposures: (LinkExposure | undefined)[] = [];
   const suns: (SunPosition | undefined)[] = [];
 
@@ -72,20 +79,30 @@ export function createGoalCosts(
     ));
   }
 
-  function createCost(goal: Goal) {
-    return (link: Link, walkedM: number): number => {
+  function getExposure(link: Link, walkedM: number): LinkExposure {
+    return (exposures[link.index] ??= measureExposure(
+      link,
+      getSun(walkedM + link.lengthM / 2),
+      shadowIndex,
+    ));
+  }
+
+  function createGoalCost(goal: Goal): LinkCost {
+    return (link, walkedM) => {
       const { lengthM } = link;
-      const exposure = (exposures[link.index] ??= measureExposure(
-        link,
-        getSun(walkedM + lengthM / 2),
-        shadowIndex,
-      ));
+      const matchingM = getExposure(link, walkedM)[goal];
       const penaltyM = link.isCrossing
         ? GOAL_CROSSING_PENALTY_M
         : getAvoidancePenaltyM(link.edge.way, lengthM);
-      return lengthM * (1 + GOAL_COST_PER_M) - exposure[goal] + penaltyM;
+      return lengthM * (1 + GOAL_COST_PER_M) - matchingM + penaltyM;
     };
   }
 
-  return { sun: createCost('sun'), shade: createCost('shade') };
+  return {
+    shortest: (link, walkedM) =>
+      getLengthCost(link) +
+      getExposure(link, walkedM).footprint * FOOTPRINT_PENALTY_PER_M,
+    sun: createGoalCost('sun'),
+    shade: createGoalCost('shade'),
+  };
 }

@@ -1,5 +1,7 @@
 import TinyQueue from 'tinyqueue';
 import { EXPANSIONS_PER_YIELD } from './centerlineSearch';
+import type { LinkCost } from './linkCosts';
+import { getTransitionCost, type PathEnd } from './transitionCosts';
 import type { SidewalkGraph } from './sidewalkGraph';
 import type { Corner, Link } from './sidewalkLinks';
 import type { Junction } from './streetGraph';
@@ -14,8 +16,7 @@ export interface SearchQuery {
   lengthResolutionM: number;
   /** The least that a metre costs, which scales the A* estimate. */
   minCostPerM: number;
-  /** `walkedM` is the length of the path before `link`. Infinity forbids the link. */
-  getLinkCost(link: Link, walkedM: number): number;
+  getLinkCost: LinkCost;
 }
 
 export interface Traversal {
@@ -24,30 +25,15 @@ export interface Traversal {
 }
 
 /** One path from the start to `corner`. */
-interface Label {
-  corner: Corner;
+interface Label extends PathEnd {
   lengthM: number;
   cost: number;
   priority: number;
-  link: Link | null;
   previous: Label | null;
 }
 
-/** The cost of a right angle, in metres. It keeps a path from hopping between parallel ways. */
-const TURN_COST = 1;
 /** Corners and crossings make a walk about this much longer than its centreline. */
 const SIDEWALK_LENGTH_RATIO = 1.04;
-
-function getTurnCost({ link: previous, corner }: Label, link: Link): number {
-  if (previous === null) {
-    return 0;
-  }
-  const dotProduct =
-    previous.direction[0] * link.direction[0] +
-    previous.direction[1] * link.direction[1];
-  const isSameOrientation = (previous.to === corner) === (link.from === corner);
-  return TURN_COST * (1 - (isSameOrientation ? dotProduct : -dotProduct));
-}
 
 function getTraversals(lastLabel: Label): Traversal[] {
   const traversals: Traversal[] = [];
@@ -85,6 +71,7 @@ export async function searchSidewalks<Result>(
       cost: 0,
       priority: 0,
       link: null,
+      way: null,
       previous: null,
     })),
     (a, b) => a.priority - b.priority,
@@ -106,7 +93,7 @@ export async function searchSidewalks<Result>(
       const cost =
         label.cost +
         getLinkCost(link, label.lengthM) +
-        getTurnCost(label, link);
+        getTransitionCost(label, link);
       const priority = cost + remainingM * minCostPerM;
       const rival = lastQueuedLabels[corner.index];
       const isDominated =
@@ -114,7 +101,16 @@ export async function searchSidewalks<Result>(
         rival.cost <= cost &&
         rival.lengthM - lengthResolutionM <= lengthM;
       if (priority < Infinity && !isDominated) {
-        const next = { corner, lengthM, cost, priority, link, previous: label };
+        const way = link.isCrossing ? label.way : link.edge.way;
+        const next = {
+          corner,
+          link,
+          way,
+          lengthM,
+          cost,
+          priority,
+          previous: label,
+        };
         lastQueuedLabels[corner.index] = next;
         queue.push(next);
       }

@@ -12,6 +12,8 @@ import type { StreetEdge } from './streetGraph';
 
 /** A shorter stretch is a jog, and joins the step before it. */
 const MIN_STEP_LENGTH_M = 45;
+/** Consecutive jogs longer than this together are one step of their own. */
+const MAX_JOG_RUN_LENGTH_M = 80;
 /** A shorter link is part of a junction, and says nothing about the street. */
 const MIN_DESCRIBED_LINK_LENGTH_M = 8;
 /** The heading at each end of a stretch is measured over this length. */
@@ -160,7 +162,7 @@ function getStretchLengthM({ startM, endM }: DistanceRange): number {
 
 /** Drops the shortest jog first, because its neighbours may then merge into one step. */
 function removeJogs(line: RouteLine, stretches: readonly Stretch[]): Stretch[] {
-  const remaining = mergeContinuations(line, stretches);
+  let remaining = mergeContinuations(line, stretches);
   while (remaining.length > 1) {
     const lengthsM = remaining.map(getStretchLengthM);
     const shortestM = Math.min(...lengthsM);
@@ -168,11 +170,14 @@ function removeJogs(line: RouteLine, stretches: readonly Stretch[]): Stretch[] {
       break;
     }
     const jogIndex = lengthsM.indexOf(shortestM);
-    remaining.splice(jogIndex, 1);
-    if (jogIndex > 0) {
-      const neighbors = remaining.slice(jogIndex - 1, jogIndex + 1);
-      remaining.splice(jogIndex - 1, 2, ...mergeContinuations(line, neighbors));
+    const startM = remaining[jogIndex - 1]?.endM ?? 0;
+    const endM = remaining[jogIndex + 1]?.startM ?? line.distanceM;
+    if (endM - startM > MAX_JOG_RUN_LENGTH_M) {
+      remaining[jogIndex] = { ...remaining[jogIndex], startM, endM };
+    } else {
+      remaining.splice(jogIndex, 1);
     }
+    remaining = mergeContinuations(line, remaining);
   }
   return remaining;
 }
