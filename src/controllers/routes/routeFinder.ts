@@ -1,11 +1,11 @@
 import type { LatLon } from '../../lib/geo/coordinates';
-import { createRouteProjection } from '../../lib/routing/routeProjection';
+import { createProjection } from '../../lib/geo/projection';
 import { getTilesNear } from '../../lib/geo/tiles';
 import {
   getRemainingPath,
   getWalkingDurationS,
 } from '../../lib/routing/routeGeometry';
-import type { RouteOption } from '../../lib/routing/routeOption';
+import type { RouteOption, RoutePath } from '../../lib/routing/routeOption';
 import { RoutingError } from '../../lib/routing/RoutingError';
 import {
   mergeStreetTiles,
@@ -57,7 +57,7 @@ export interface RouteSearchResult {
 }
 
 export interface RemainingRouteRequest {
-  route: RouteOption;
+  route: RoutePath;
   /** Distance along `route` that is already walked. */
   startM: number;
   departureAt: number;
@@ -68,7 +68,7 @@ function createShadowMap(
   tiles: readonly BuildingTile[],
   origin: LatLon,
 ): ShadowMap {
-  const projection = createRouteProjection(origin);
+  const projection = createProjection(origin);
   return { projection, shadowIndex: createShadowIndex(tiles, projection) };
 }
 
@@ -171,7 +171,7 @@ export function createRouteFinder(dependencies: Dependencies) {
       signal,
     });
     return scoreRoute(
-      { ...path, viaName: route.viaName },
+      { ...route, ...path },
       departureAt,
       createShadowMap(buildingTiles, path.geometry[0]),
       clock.getNowMs(),

@@ -1,5 +1,5 @@
 import type { LatLon } from '../geo/coordinates';
-import { createRouteProjection } from './routeProjection';
+import { createProjection } from '../geo/projection';
 import {
   findNearestPoint,
   getCumulativeLengthsM,
@@ -29,7 +29,7 @@ export interface ExposureRange extends DistanceRange {
 
 /** Projects `geometry` once, for repeated queries by distance or position. */
 export function measureGeometry(geometry: readonly LatLon[]) {
-  const projection = createRouteProjection(geometry[0]);
+  const projection = createProjection(geometry[0]);
   const points = geometry.map(projection.toPlanar);
   const vertexDistancesM = getCumulativeLengthsM(points);
 

@@ -1,9 +1,9 @@
 import type { PlanarPoint } from '../geo/projection';
+import { simplifyLine } from '../geo/simplifyLine';
 import type { ShadowIndex } from '../sun/shadowIndex';
 import {
   getCumulativeLengthsM,
   getDirection,
-  getDistanceToSegmentM,
   getLengthM,
   interpolatePoint,
 } from './polyline';
@@ -19,6 +19,7 @@ const MIN_HOOK_RATIO = 1.7;
 const MAX_HOOK_LENGTH_M = 50;
 const MIN_SEGMENT_LENGTH_M = 0.1;
 const SIMPLIFICATION_TOLERANCE_M = 0.8;
+const PLANAR_SCALE = { metersPerLatDegree: 1, metersPerLonDegree: 1 };
 
 interface Vertex {
   point: PlanarPoint;
@@ -112,30 +113,20 @@ function removeKinks(
   return kept;
 }
 
-/** Applies the Douglas-Peucker algorithm, keeping each vertex's link distance. */
 function simplifyVertices(vertices: readonly Vertex[]): Vertex[] {
-  const kept = [vertices[0]];
-  function simplifyRange(firstIndex: number, lastIndex: number): void {
-    const from = vertices[firstIndex].point;
-    const to = vertices[lastIndex].point;
-    let furthestIndex = -1;
-    let furthestM = SIMPLIFICATION_TOLERANCE_M;
-    for (let index = firstIndex + 1; index < lastIndex; index++) {
-      const distanceM = getDistanceToSegmentM(from, to, vertices[index].point);
-      if (distanceM > furthestM) {
-        furthestM = distanceM;
-        furthestIndex = index;
-      }
-    }
-    if (furthestIndex < 0) {
-      kept.push(vertices[lastIndex]);
-    } else {
-      simplifyRange(firstIndex, furthestIndex);
-      simplifyRange(furthestIndex, lastIndex);
-    }
-  }
-  simplifyRange(0, vertices.length - 1);
-  return kept;
+  // The third coordinate carries the link distance through unchanged.
+  return simplifyLine(
+    vertices.map(({ point, linkDistanceM }) => [
+      point[0],
+      point[1],
+      linkDistanceM,
+    ]),
+    SIMPLIFICATION_TOLERANCE_M,
+    PLANAR_SCALE,
+  ).map(position => ({
+    point: [position[0], position[1]],
+    linkDistanceM: position[2],
+  }));
 }
 
 /** Joins the links of a path into one clean line. */

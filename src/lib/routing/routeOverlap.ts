@@ -1,5 +1,5 @@
 import Flatbush from 'flatbush';
-import { createRouteProjection } from './routeProjection';
+import { createProjection } from '../geo/projection';
 import {
   getCumulativeLengthsM,
   getDistanceToSegmentM,
@@ -16,7 +16,7 @@ type Line = Pick<RoutePath, 'geometry' | 'distanceM'>;
 
 /** Returns the share of `route` that runs on the same sidewalk as `other`. */
 function getOverlapFraction(route: Line, other: Line): number {
-  const { toPlanar } = createRouteProjection(route.geometry[0]);
+  const { toPlanar } = createProjection(route.geometry[0]);
   const points = route.geometry.map(toPlanar);
   const lengthsM = getCumulativeLengthsM(points);
   const otherPoints = other.geometry.map(toPlanar);

@@ -3,7 +3,7 @@ import { EXPANSIONS_PER_YIELD } from './centerlineSearch';
 import type { LinkCost } from './linkCosts';
 import { getTransitionCost, type PathEnd } from './transitionCosts';
 import type { SidewalkGraph } from './sidewalkGraph';
-import type { Corner, Link } from './sidewalkLinks';
+import type { Link } from './sidewalkLinks';
 import type { Junction } from './streetGraph';
 
 export interface SearchQuery {

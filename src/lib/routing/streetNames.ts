@@ -1,5 +1,5 @@
 import type { LatLon } from '../geo/coordinates';
-import { createRouteProjection } from './routeProjection';
+import { createProjection } from '../geo/projection';
 import type { StreetWay } from '../osm/streets';
 import { findNearestPoint } from './polyline';
 import type { RoutePath } from './routeOption';
@@ -10,7 +10,7 @@ export function findNearestStreetName(
   streets: readonly StreetWay[],
   position: LatLon,
 ): string | null {
-  const { toPlanar } = createRouteProjection(position);
+  const { toPlanar } = createProjection(position);
   let nearestName: string | null = null;
   let nearestM = MAX_SNAP_DISTANCE_M;
   for (const { name, isCovered, positions } of streets) {
