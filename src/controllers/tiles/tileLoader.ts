@@ -23,8 +23,8 @@ import { createTileBatch } from './tileBatch';
 import { createTileCache, type TileCacheLimits } from './tileCache';
 
 /** Plans have a queue of their own, so they never wait behind the viewport. */
-export const MAX_PARALLEL_PLAN_REQUESTS = 8;
-export const MAX_PARALLEL_MAP_REQUESTS = 4;
+export const MAX_PARALLEL_PLAN_REQUESTS = 10;
+const MAX_PARALLEL_MAP_REQUESTS = 4;
 
 const DEFAULT_LIMITS: TileCacheLimits = {
   maxDiskBytes: 100e6,

@@ -5,13 +5,19 @@ import type { Footprint } from './footprints';
 const MIN_COVERED_FRACTION = 0.8;
 /** Absorbs coordinate rounding, so that exactly 80% counts as covered. */
 const FRACTION_TOLERANCE = 0.001;
-const SCAN_LINE_COUNT = 40;
+const COARSE_LINE_COUNT = 6;
+const FINE_LINE_COUNT = 50;
+/** A coarse measurement this close to the threshold is repeated with the fine lines. */
+const COARSE_UNCERTAINTY = 0.18;
 
 type Span = [westLon: number, eastLon: number];
 
 function getArea({ rings }: Footprint): number {
-  const [outerArea, ...holeAreas] = rings.map(getSignedArea).map(Math.abs);
-  return holeAreas.reduce((area, holeArea) => area - holeArea, outerArea);
+  return rings.reduce(
+    (area, ring, index) =>
+      area + (index === 0 ? 1 : -1) * Math.abs(getSignedArea(ring)),
+    0,
+  );
 }
 
 /** Returns the stretches of the parallel at `lat` inside any of `footprints`, by west end. */
@@ -32,12 +38,13 @@ function getSpans(footprints: readonly Footprint[], lat: number): Span[] {
 function getCoveredFraction(
   outline: Footprint,
   parts: readonly Footprint[],
+  lineCount: number,
 ): number {
   const { south, north } = outline.box;
   let outlineLength = 0;
   let coveredLength = 0;
-  for (let lineIndex = 0; lineIndex < SCAN_LINE_COUNT; lineIndex++) {
-    const lat = south + ((lineIndex + 0.5) / SCAN_LINE_COUNT) * (north - south);
+  for (let lineIndex = 0; lineIndex < lineCount; lineIndex++) {
+    const lat = south + ((lineIndex + 0.5) / lineCount) * (north - south);
     const partSpans = getSpans(parts, lat);
     getSpans([outline], lat).forEach(outlineSpan => {
       outlineLength += outlineSpan[1] - outlineSpan[0];
@@ -74,15 +81,21 @@ export function dropCoveredOutlines(
   function isCovered(outline: Footprint): boolean {
     const { west, south, east, north } = outline.box;
     const indexes = partIndex.search(west, south, east, north);
-    if (indexes.length === 0) {
+    const partArea = indexes.reduce((sum, index) => sum + partAreas[index], 0);
+    if (indexes.length === 0 || partArea < minFraction * getArea(outline)) {
       return false;
     }
-    const partArea = indexes.reduce((sum, index) => sum + partAreas[index], 0);
     const nearbyParts = indexes.map(index => parts[index]);
-    return (
-      partArea >= minFraction * getArea(outline) &&
-      getCoveredFraction(outline, nearbyParts) >= minFraction
+    const estimate = getCoveredFraction(
+      outline,
+      nearbyParts,
+      COARSE_LINE_COUNT,
     );
+    const fraction =
+      Math.abs(estimate - minFraction) > COARSE_UNCERTAINTY
+        ? estimate
+        : getCoveredFraction(outline, nearbyParts, FINE_LINE_COUNT);
+    return fraction >= minFraction;
   }
 
   return outlines.filter(outline => !isCovered(outline));

@@ -135,6 +135,7 @@ export function createShadowIndex(
       slope: Math.tan(toRadians(sun.elevationDeg)),
       metersPerLatDegree,
       metersPerLonDegree,
+      missedCasters: [],
     };
     return castRay(ray, lowLayer) === 'shade'
       ? 'shade'

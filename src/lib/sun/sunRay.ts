@@ -15,6 +15,8 @@ export interface SunRay extends DegreeScale {
   north: number;
   /** Metres of rise per metre of ground. */
   slope: number;
+  /** A large footprint is in several cells, and its walls need testing only once. */
+  missedCasters: ShadowCaster[];
 }
 
 /** Returns true when the first `lengthM` of `ray` cross a wall of `rings` or lie inside them. */
@@ -87,12 +89,16 @@ export function isRayBlockedInCell(
     const aheadM = eastM * east + northM * north;
     const lengthM = Math.min(caster.heightM / slope, MAX_SHADOW_LENGTH_M);
     if (
-      aheadM >= -radiusM &&
-      aheadM <= lengthM + radiusM &&
-      doesRayMeetRings(ray, caster.rings, lengthM)
+      aheadM < -radiusM ||
+      aheadM > lengthM + radiusM ||
+      ray.missedCasters.includes(caster)
     ) {
+      continue;
+    }
+    if (doesRayMeetRings(ray, caster.rings, lengthM)) {
       return true;
     }
+    ray.missedCasters.push(caster);
   }
   return false;
 }
