@@ -1,7 +1,8 @@
 import type { Goal } from '../sun/goal';
 import type { LocalDate } from '../time/localDate';
 import { toFullMinutes } from '../walk/rays';
-import { isOvercastWalk, type Walk } from '../walk/walk';
+import type { Walk } from '../walk/walk';
+import { isOvercast } from '../weather/weatherSnapshot';
 import { getLongestStreakDays } from './streak';
 import { summarizeWeather, type WeatherSummary } from './weatherSummary';
 import { listWeekDates } from './week';
@@ -71,9 +72,7 @@ export function summarizeWeek(input: WeekInput): WeekRecap {
     days,
     minutes,
     leadingGoal: minutes.shade > minutes.sun ? 'shade' : 'sun',
-    hasOvercastSun: walks.some(
-      walk => walk.sunSeconds > 0 && isOvercastWalk(walk),
-    ),
+    hasOvercastSun: walks.some(walk => walk.sunSeconds > 0 && isOvercast(walk)),
     longestStreakDays: getLongestStreakDays(dates, walks, priorStreakDays),
     walkCount: walks.length,
     distanceM: sumBy(walks, walk => walk.distanceM),

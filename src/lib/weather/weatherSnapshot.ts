@@ -20,6 +20,8 @@ export interface WeatherSnapshot {
 
 const OVERCAST_CLOUD_COVER_PCT = 80;
 
-export function isOvercast(weather: WeatherSnapshot | null): boolean {
+export function isOvercast(
+  weather: Pick<WeatherSnapshot, 'cloudCoverPct'> | null,
+): boolean {
   return (weather?.cloudCoverPct ?? 0) >= OVERCAST_CLOUD_COVER_PCT;
 }
