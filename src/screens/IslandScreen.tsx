@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   ScrollView,
   StyleSheet,
@@ -25,6 +26,7 @@ import type { TabScreenProps } from '../navigation/routes';
 import { spacing } from '../styles/tokens';
 
 export function IslandScreen({ navigation }: TabScreenProps<'Island'>) {
+  const { t } = useTranslation();
   const { deviceStatus, island } = useControllers();
   const plants = useStore(island.store, state => state.plants);
   const nowMs = useStore(deviceStatus.store, state => state.minuteMs);
@@ -70,7 +72,12 @@ export function IslandScreen({ navigation }: TabScreenProps<'Island'>) {
           isSkyDark={sky.isDark}
           onOpenShop={() => navigation.navigate('PlantShop')}
         />
-        <View style={styles.stage} onLayout={measureStage}>
+        <View
+          role="group"
+          aria-label={t('island.scene')}
+          style={styles.stage}
+          onLayout={measureStage}
+        >
           {stage && (
             <SceneButtons
               {...content}
@@ -89,6 +96,7 @@ export function IslandScreen({ navigation }: TabScreenProps<'Island'>) {
             companion={companion}
             petType={petType}
             plantCount={plants.length}
+            isCompact={isShortScreen}
             onFindRoute={() => navigation.navigate('Map')}
           />
         </View>
@@ -113,7 +121,7 @@ const styles = StyleSheet.create({
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
-    paddingBottom: spacing.md,
+    paddingBottom: spacing.sm,
   },
   hidden: { opacity: 0, pointerEvents: 'none' },
   overlay: { position: 'absolute', right: 0, bottom: 0, left: 0 },

@@ -8,7 +8,7 @@ import { PlantPortrait } from './PlantPortrait';
 
 const BACKDROPS = {
   light: { baseColor: '#FFFFFF', accentFraction: 0.26 },
-  dark: { baseColor: '#2F3557', accentFraction: 0.2 },
+  dark: { baseColor: '#343B6B', accentFraction: 0.13 },
 };
 const PORTRAIT_RATIO = 0.9;
 

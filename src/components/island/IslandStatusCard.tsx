@@ -1,5 +1,7 @@
+import Footprints from 'lucide-react-native/icons/footprints';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { isLocationGranted } from '../../controllers/core/locationController';
 import { useControllers } from '../../hooks/useControllers';
@@ -7,18 +9,53 @@ import type { Companion } from '../../lib/island/companion';
 import type { PetType } from '../../lib/island/pets';
 import { PLOT_COUNT } from '../../lib/island/plant';
 import { SPECIES_CATALOG } from '../../lib/island/species';
-import { MIN_TOUCH_SIZE, spacing } from '../../styles/tokens';
+import { createStylesHook } from '../../styles/theme';
+import { MIN_TOUCH_SIZE, radii, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
+import { IconButton } from '../common/IconButton';
 import { BrightnessMeter } from './BrightnessMeter';
-import { formatCompanionSummary } from './islandText';
+import { formatCompanionSummary, formatMood } from './islandText';
 
 interface Props {
   companion: Companion;
   petType: PetType;
   plantCount: number;
+  /** Keeps the card low enough to fit under the island of a short screen. */
+  isCompact: boolean;
   onFindRoute(): void;
+}
+
+/** Returns the way to a first ray: a walk, or before that, access to the location. */
+function useInvitation(onFindRoute: () => void) {
+  const { t } = useTranslation();
+  const { location } = useControllers();
+  const access = useStore(location.store, state => state.access);
+  if (isLocationGranted(access)) {
+    return {
+      message: t('island.empty.firstWalk'),
+      action: {
+        icon: Footprints,
+        label: t('island.empty.findRoute'),
+        onPress: onFindRoute,
+      },
+    };
+  }
+  const action =
+    access === 'denied'
+      ? {
+          label: t('common.openSettings'),
+          onPress: location.openSystemSettings,
+        }
+      : {
+          label: t('island.empty.allowLocation'),
+          onPress: location.requestAccess,
+        };
+  return {
+    message: t('island.empty.needsLocation'),
+    action: { icon: MapPin, ...action },
+  };
 }
 
 /** The pet's mood, and on an empty or a full island, what to do next. */
@@ -26,64 +63,62 @@ export function IslandStatusCard({
   companion,
   petType,
   plantCount,
+  isCompact,
   onFindRoute,
 }: Props) {
   const { t } = useTranslation();
-  const { location, progress } = useControllers();
-  const access = useStore(location.store, state => state.access);
+  const styles = useStyles();
+  const { progress } = useControllers();
   const canAffordSeed = useStore(
     progress.store,
     state => state.wallet.rays >= SPECIES_CATALOG[0].priceRays,
   );
+  const invitation = useInvitation(onFindRoute);
+  const cardStyle = [styles.card, isCompact && styles.compactCard];
   const title = (
     <AppText role="heading" variant="bodyStrong">
-      {t(`island.mood.${companion.mood}`, { pet: t(`common.pet.${petType}`) })}
+      {formatMood(petType, companion.mood)}
     </AppText>
   );
 
   if (plantCount === 0 && !canAffordSeed) {
-    const hasLocation = isLocationGranted(access);
-    const locationAction =
-      access === 'denied'
-        ? {
-            label: t('common.openSettings'),
-            onPress: location.openSystemSettings,
-          }
-        : {
-            label: t('island.empty.allowLocation'),
-            onPress: location.requestAccess,
-          };
     return (
-      <Card isFloating style={styles.card}>
-        {title}
-        <AppText variant="caption" color="foregroundMuted">
-          {t(
-            hasLocation
-              ? 'island.empty.firstWalk'
-              : 'island.empty.needsLocation',
+      <Card isFloating style={cardStyle}>
+        <View style={styles.row}>
+          <View style={styles.text}>
+            {title}
+            <AppText variant="caption" color="foregroundMuted">
+              {invitation.message}
+            </AppText>
+          </View>
+          {isCompact && (
+            <IconButton
+              {...invitation.action}
+              color="onPrimary"
+              style={styles.compactAction}
+            />
           )}
-        </AppText>
-        <Button
-          {...(hasLocation
-            ? { label: t('island.empty.findRoute'), onPress: onFindRoute }
-            : locationAction)}
-          style={styles.action}
-        />
+        </View>
+        {!isCompact && <Button {...invitation.action} style={styles.action} />}
       </Card>
     );
   }
 
+  const isFull = plantCount === PLOT_COUNT;
   return (
-    <Card isFloating style={styles.card}>
-      <View style={styles.titleRow}>
-        {title}
+    <Card isFloating style={cardStyle}>
+      <View style={styles.row}>
+        <View style={styles.text}>{title}</View>
         <AppText
           variant="captionStrong"
-          color={plantCount === PLOT_COUNT ? 'primary' : 'foregroundMuted'}
+          color={isFull ? 'primary' : 'foregroundMuted'}
         >
-          {plantCount === PLOT_COUNT
-            ? t('island.full')
-            : t('island.plotsUsed', { plantCount, plotCount: PLOT_COUNT })}
+          {t(
+            `island.${isFull ? 'fullPlots' : 'usedPlots'}.${
+              isCompact ? 'short' : 'long'
+            }`,
+            { plantCount, plotCount: PLOT_COUNT },
+          )}
         </AppText>
       </View>
       <BrightnessMeter brightness={companion.brightness} />
@@ -99,14 +134,11 @@ export function IslandStatusCard({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(colors => ({
   card: { gap: 2, paddingVertical: spacing.md },
-  titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
-  action: { minHeight: MIN_TOUCH_SIZE, marginTop: spacing.xs },
-});
+  compactCard: { gap: 0, paddingVertical: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1 },
+  action: { minHeight: MIN_TOUCH_SIZE, marginTop: spacing.sm },
+  compactAction: { borderRadius: radii.pill, backgroundColor: colors.primary },
+}));

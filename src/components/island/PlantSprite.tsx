@@ -77,7 +77,7 @@ export const PlantSprite = memo(function PlantSpriteView({
       },
       { translateY: y.value - DROP_HEIGHT * (1 - drop) },
       {
-        skewY:
+        rotate:
           SWAY_RADIANS[stage] * getWave(timeS.value, 3.4 + phase * 1.6, phase),
       },
       { scale: scale * Math.min(drop * 4, 1) },

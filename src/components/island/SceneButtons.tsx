@@ -15,7 +15,7 @@ import {
 } from '../../lib/island/sceneLayout';
 import { radii } from '../../styles/tokens';
 import type { IslandContent } from './IslandLayer';
-import { formatStage } from './islandText';
+import { formatMood, formatStage } from './islandText';
 
 interface SceneButtonProps {
   label: string;
@@ -87,9 +87,7 @@ export function SceneButtons({
         />
       ))}
       <SceneButton
-        label={t(`island.mood.${pet.mood}`, {
-          pet: t(`common.pet.${pet.petType}`),
-        })}
+        label={formatMood(pet.petType, pet.mood)}
         box={PET_BOX}
         fit={fit}
         onPress={onPressPet}

@@ -2,7 +2,7 @@ import {
   Fill,
   Group,
   LinearGradient,
-  Paint,
+  Path,
   vec,
 } from '@shopify/react-native-skia';
 import { useMemo } from 'react';
@@ -13,7 +13,7 @@ import {
   CLOUD_WIDTH,
   createAurora,
   createCloud,
-  createStarSets,
+  traceStarSets,
   createSun,
   MOON,
   MOON_COLOR,
@@ -39,17 +39,14 @@ const CLOUDS = [
 const CLEAR_CLOUD_COUNT = 5;
 const HIGH_SUN_ELEVATION_DEG = 40;
 
-interface AnimatedProps {
+interface CloudProps {
+  cloud: (typeof CLOUDS)[number];
   drawing: Drawing;
+  stage: LayoutRectangle;
   timeS: SharedValue<number>;
 }
 
-function Cloud({
-  drawing,
-  timeS,
-  stage,
-  cloud,
-}: AnimatedProps & { stage: LayoutRectangle; cloud: (typeof CLOUDS)[number] }) {
+function Cloud({ drawing, timeS, stage, cloud }: CloudProps) {
   const transform = useDerivedValue(() => {
     const width = CLOUD_WIDTH * cloud.scale;
     const distance = cloud.x * stage.width + width + timeS.value * cloud.speed;
@@ -66,16 +63,19 @@ function Cloud({
   );
 }
 
-function StarSet({ drawing, timeS, phase }: AnimatedProps & { phase: number }) {
+function StarSet({
+  path,
+  phase,
+  timeS,
+}: {
+  path: string;
+  phase: number;
+  timeS: SharedValue<number>;
+}) {
   const opacity = useDerivedValue(
     () => 0.7 + 0.3 * getWave(timeS.value, 3.4, phase),
   );
-  // A picture ignores the opacity of its group unless the group is a layer.
-  return (
-    <Group layer={<Paint opacity={opacity} />}>
-      <DrawingPicture drawing={drawing} />
-    </Group>
-  );
+  return <Path path={path} color={MOON_COLOR} opacity={opacity} />;
 }
 
 /** Places the sun as seen facing south: east on the left, and behind the island when low. */
@@ -110,7 +110,7 @@ export function SkyLayer({ sky, sun, hasAurora, stage, timeS }: Props) {
   );
   const cloudDrawing = useMemo(() => createCloud(sky), [sky]);
   const starSets = useMemo(
-    () => createStarSets(stage.width, stage.height),
+    () => traceStarSets(stage.width, stage.height),
     [stage],
   );
   const aurora = useMemo(() => createAurora(stage.width), [stage]);
@@ -131,13 +131,8 @@ export function SkyLayer({ sky, sun, hasAurora, stage, timeS }: Props) {
       <Group transform={[{ translateY: stage.y }]}>
         {phase === 'night' &&
           !isOvercast &&
-          starSets.map((drawing, index) => (
-            <StarSet
-              key={index}
-              drawing={drawing}
-              timeS={timeS}
-              phase={index / 2}
-            />
+          starSets.map((path, index) => (
+            <StarSet key={index} path={path} timeS={timeS} phase={index / 2} />
           ))}
         {hasAurora && phase !== 'day' && (
           <Group transform={[{ translateY: 44 }]}>

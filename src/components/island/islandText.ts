@@ -2,6 +2,7 @@ import { formatMinutes } from '../../i18n/formatters';
 import { i18n } from '../../i18n/i18n';
 import type { Companion } from '../../lib/island/companion';
 import { getGrowth } from '../../lib/island/growth';
+import type { Mood, PetType } from '../../lib/island/pets';
 import type { Plant } from '../../lib/island/plant';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../lib/time/durations';
 
@@ -50,4 +51,10 @@ export function formatCompanionSummary({
       shade: formatMinutes(shadeMinutes),
     },
   );
+}
+
+export function formatMood(petType: PetType, mood: Mood): string {
+  return i18n.t(`island.mood.${mood}`, {
+    pet: i18n.t(`common.pet.${petType}`),
+  });
 }

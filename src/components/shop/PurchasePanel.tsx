@@ -100,6 +100,8 @@ const useStyles = createStylesHook(colors => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     marginTop: -spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
     boxShadow: FLOATING_SHADOW,
   },

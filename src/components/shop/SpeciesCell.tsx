@@ -12,6 +12,8 @@ import { Touchable } from '../common/Touchable';
 
 const BORDER_WIDTH = 2;
 const PADDING = 3;
+/** Below this, the longest word of a name fits only in the smaller type. */
+const NARROW_WIDTH = 104;
 
 interface Props {
   species: Species;
@@ -51,7 +53,10 @@ export const SpeciesCell = memo(function SpeciesCellView({
         size={width - 2 * (BORDER_WIDTH + PADDING)}
       />
       <View style={styles.name}>
-        <AppText variant="captionStrong" isCentered>
+        <AppText
+          variant={width < NARROW_WIDTH ? 'footnote' : 'captionStrong'}
+          isCentered
+        >
           {name}
         </AppText>
       </View>

@@ -1,4 +1,5 @@
 export const island = {
+  scene: 'Your island',
   mood: {
     quiet: 'Your {{pet}} is quiet',
     calm: 'Your {{pet}} is calm',
@@ -7,20 +8,23 @@ export const island = {
   },
   brightness: 'Brightness',
   summary: {
-    resting: 'Having a cosy nap, and glad you’re here.',
+    resting: 'Napping, and glad you’re here.',
     restingInShade_one: 'Resting after {{count}} shady minute.',
     restingInShade_other: 'Resting after {{count}} shady minutes.',
     sun: '{{sun}} of sun in the last 3 days',
     shadeAndSun: '{{shade}} of shade and {{sun}} of sun in 3 days',
   },
-  plotsUsed: '{{plantCount}} of {{plotCount}} plots',
-  full: 'Island full',
+  usedPlots: {
+    long: '{{plantCount}} of {{plotCount}} plots',
+    short: '{{plantCount}}/{{plotCount}}',
+  },
+  fullPlots: { long: 'Island full', short: 'Full' },
   empty: {
     firstWalk: 'Take a walk to earn rays for a seed.',
     findRoute: 'Find a route',
-    needsLocation: 'Rays come from walks, and walks need your location.',
+    needsLocation: 'Earning rays needs your location.',
     allowLocation: 'Allow location',
-    firstSeed: 'Tap an empty plot to plant a seed.',
+    firstSeed: 'Tap a plot to plant a seed.',
   },
   plot: {
     empty: 'Plot {{plotNumber}}, empty',

@@ -22,6 +22,8 @@ export interface IslandPalette {
   speckles: readonly [string, string];
   hasAurora: boolean;
   skies: Record<SkyPhase, SkyGradient>;
+  /** Replaces the day sky under the dark colour scheme. */
+  dimDaySky: SkyGradient;
 }
 
 export const ISLAND_PALETTES: Record<ThemeId, IslandPalette> = {
@@ -42,6 +44,7 @@ export const ISLAND_PALETTES: Record<ThemeId, IslandPalette> = {
       dusk: ['#4B4C9C', '#F09A98', '#FFD79A'],
       night: ['#0E1338', '#232C66', '#45478A'],
     },
+    dimDaySky: ['#1F5AA6', '#3E8CC7', '#7FBFD6'],
   },
   blossom: {
     grass: '#B9E2A0',
@@ -60,6 +63,7 @@ export const ISLAND_PALETTES: Record<ThemeId, IslandPalette> = {
       dusk: ['#743F8F', '#F58DB2', '#FFD3B8'],
       night: ['#1F0F33', '#46215C', '#7D4178'],
     },
+    dimDaySky: ['#8C3D78', '#BC6A9B', '#DFA0B6'],
   },
   autumn: {
     grass: '#DDC968',
@@ -78,6 +82,7 @@ export const ISLAND_PALETTES: Record<ThemeId, IslandPalette> = {
       dusk: ['#7A3750', '#EE8453', '#FFCE7A'],
       night: ['#1A1024', '#3D2340', '#70403F'],
     },
+    dimDaySky: ['#8F4527', '#C27540', '#DDA968'],
   },
   aurora: {
     grass: '#D5EDF0',
@@ -96,5 +101,6 @@ export const ISLAND_PALETTES: Record<ThemeId, IslandPalette> = {
       dusk: ['#333487', '#9479D1', '#A5E8D5'],
       night: ['#04141F', '#0B3346', '#1D5A66'],
     },
+    dimDaySky: ['#34479E', '#3F83B5', '#6CBDBB'],
   },
 };

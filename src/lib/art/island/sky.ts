@@ -1,5 +1,5 @@
 import { isDaylight, type SunPosition } from '../../sun/sunPosition';
-import { mixColors, multiplyColors, WHITE } from '../colors';
+import { mixColors, WHITE } from '../colors';
 import {
   createFill,
   createGroup,
@@ -11,9 +11,7 @@ import { scatterPoints, traceDots, traceEllipse, type Point } from '../paths';
 import type { IslandPalette, SkyPhase } from './islandPalettes';
 
 const DUSK_ELEVATION_DEG = 8;
-const OVERCAST_COLOR = '#C9CFDA';
-/** Deepens a bright sky under the dark colour scheme. */
-const DARK_SCHEME_FILTERS = { day: '#5870A8', dusk: '#9A94BC', night: WHITE };
+const OVERCAST_COLORS = { light: '#C0C7D4', dark: '#4E5670' };
 const LIGHT_COLORS = { day: WHITE, dusk: '#FFEADF', night: '#769CDE' };
 
 export interface Sky {
@@ -48,12 +46,14 @@ export function getSky(
   palette: IslandPalette,
   { phase, isOvercast, isDarkScheme }: SkyConditions,
 ): Sky {
+  const clearColors =
+    phase === 'day' && isDarkScheme ? palette.dimDaySky : palette.skies[phase];
+  const overcastColor = isDarkScheme
+    ? OVERCAST_COLORS.dark
+    : OVERCAST_COLORS.light;
   const greyFraction = isOvercast && phase === 'day' ? 0.7 : 0;
-  const gradientColors = palette.skies[phase].map(color =>
-    multiplyColors(
-      mixColors(color, OVERCAST_COLOR, greyFraction),
-      isDarkScheme ? DARK_SCHEME_FILTERS[phase] : WHITE,
-    ),
+  const gradientColors = clearColors.map(color =>
+    mixColors(color, overcastColor, greyFraction),
   );
   const isDark = isDarkScheme || phase !== 'day';
   const whiteFraction = phase === 'night' ? 0.1 : 0.35;
@@ -118,11 +118,11 @@ function traceSparkle([x, y]: Point, radius: number): string {
   }Q${center} ${x - radius} ${y}Q${center} ${x} ${y - radius}Z`;
 }
 
-/** Stars over an area of `width` by `height`, in two sets that twinkle in turn. */
-export function createStarSets(width: number, height: number): Drawing[] {
-  const points = scatterPoints(
+/** Returns the paths of two sets of stars, which twinkle in turn, over `width` by `height`. */
+export function traceStarSets(width: number, height: number): string[] {
+  const stars = scatterPoints(
     [width / 2, height / 2],
-    130,
+    170,
     width * 0.7,
     height * 0.7,
   )
@@ -132,19 +132,15 @@ export function createStarSets(width: number, height: number): Drawing[] {
         y + 17 * Math.cos(index * 3),
       ],
     )
-    .filter(([, y]) => y > 0);
-  return [0, 1].map(parity => [
-    createFill(
-      MOON_COLOR,
-      ...points
-        .filter((_, index) => index % 2 === parity)
-        .map((point, index) =>
-          index % 6 === 0
-            ? traceSparkle(point, 4.5)
-            : traceEllipse(point, 0.7 + (index % 3) * 0.3),
-        ),
-    ),
-  ]);
+    .filter(([, y]) => y > 0)
+    .map((point, index) =>
+      index % 7 === 0
+        ? traceSparkle(point, 4.5)
+        : traceEllipse(point, 0.7 + (index % 3) * 0.3),
+    );
+  return [0, 1].map(parity =>
+    stars.filter((_, index) => index % 2 === parity).join(''),
+  );
 }
 
 /** Two ribbons across `width`, each made of translucent strokes so that its edges fade. */

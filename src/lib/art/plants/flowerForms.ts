@@ -1,4 +1,4 @@
-import { darkenColor, lightenColor } from '../colors';
+import { darkenColor } from '../colors';
 import { createGroup, createStroke, type Drawing } from '../drawing';
 import { sampleArc, spreadValues, traceArc } from '../paths';
 import { createBud } from './flowerHeads';
@@ -93,7 +93,7 @@ export function createArchingFlower(
   return createFlowerModel(options, isBlooming => {
     const hangingBud = createGroup(
       { rotationDeg: 180, scale: 0.8 },
-      ...createBud(lightenColor(accentColor)),
+      ...(options.bud ?? createBud(accentColor)),
     );
     const heads = arcs.flatMap(arc =>
       spreadValues(firstHeadFraction, 1, headCount).map((fraction, index) => {

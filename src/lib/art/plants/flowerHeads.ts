@@ -54,14 +54,14 @@ export function createDisc(color: string, radius: number): Drawing {
   ];
 }
 
-/** A closed bud that shows a little of the flower's `color`. */
+/** A closed bud in the flower's `color`. */
 export function createBud(color: string): Drawing {
   return [
-    createFill(color, traceEllipse([0, -6], 3.8, 5.6)),
+    createFill(color, tracePetal([0, 1], 0, 16, 10)),
     createFill(
-      LEAF_COLORS.fresh,
-      traceLeaf([0, 2], -20, 12, 5.5),
-      traceLeaf([0, 2], 20, 12, 5.5),
+      LEAF_COLORS.deep,
+      traceLeaf([0, 2], -28, 12, 5),
+      traceLeaf([0, 2], 28, 12, 5),
     ),
   ];
 }

@@ -304,7 +304,7 @@ export const LOTUS_FLOWER: Drawing = [
 ];
 
 export const LOTUS_BUD: Drawing = [
-  createGroup({ y: -34, scale: 2 }, ...createBud('#F99BC1')),
+  createGroup({ y: -34, scale: 1.7 }, ...createBud('#F99BC1')),
 ];
 
 export function createPumpkinVine(color: string): Drawing {

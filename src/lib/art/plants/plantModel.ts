@@ -15,8 +15,8 @@ export interface PlantModel {
 export const LEAF_COLORS = {
   fresh: '#4FA552',
   deep: '#2F8654',
-  lime: '#7DB63F',
-  sage: '#6FA38A',
+  lime: '#69A636',
+  sage: '#5E9A80',
 };
 
 export const BARK_COLOR = '#85563C';

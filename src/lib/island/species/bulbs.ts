@@ -4,7 +4,7 @@ import {
 } from '../../art/plants/flowerForms';
 import * as heads from '../../art/plants/flowerHeads';
 import { createLeafFan } from '../../art/plants/foliage';
-import { LEAF_COLORS } from '../../art/plants/plantModel';
+import { IVORY_COLOR, LEAF_COLORS } from '../../art/plants/plantModel';
 import type { SpeciesDefinition } from './speciesDefinition';
 
 export const BULBS = {
@@ -49,6 +49,7 @@ export const BULBS = {
       headCount: 1,
       firstHeadFraction: 1,
       head: heads.SNOWDROP_HEAD,
+      bud: heads.createBud(IVORY_COLOR),
       createLeaves: color =>
         createLeafFan(color, { count: 4, spreadDeg: 26, length: 40, width: 6 }),
     }),
@@ -140,7 +141,7 @@ export const BULBS = {
         { x: 19, y: -48, scale: 0.75 },
       ],
       head: heads.createGlobe('#B455CF', 17, 60),
-      bud: heads.createGlobe('#A9C68A', 6, 12),
+      bud: heads.createGlobe('#B58BC0', 8, 16),
       createLeaves: color =>
         createLeafFan(color, { count: 4, spreadDeg: 68, length: 32, width: 7 }),
     }),

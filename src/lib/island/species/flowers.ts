@@ -11,7 +11,7 @@ import {
   createTrefoils,
   createVeinedLeaf,
 } from '../../art/plants/foliage';
-import { LEAF_COLORS } from '../../art/plants/plantModel';
+import { IVORY_COLOR, LEAF_COLORS } from '../../art/plants/plantModel';
 import type { SpeciesDefinition } from './speciesDefinition';
 
 export const FLOWERS = {
@@ -27,6 +27,7 @@ export const FLOWERS = {
         { x: 17, y: -50, scale: 0.85 },
       ],
       head: heads.createGlobe('#EE86B4', 10, 20),
+      bud: heads.createGlobe('#D9A3C0', 5, 9),
       createLeaves: color =>
         createTrefoils(
           color,
@@ -47,13 +48,14 @@ export const FLOWERS = {
     stageHours: [2, 10, 24],
     model: createUprightFlower({
       leafColor: LEAF_COLORS.fresh,
-      accentColor: '#F2C94C',
+      accentColor: '#7CC6A4',
       stems: [
         { x: 0, y: -66 },
         { x: -26, y: -42, scale: 0.85 },
         { x: 26, y: -37, scale: 0.8 },
       ],
       head: heads.DAISY_HEAD,
+      bud: heads.createBud(IVORY_COLOR),
       createLeaves: color =>
         createLeafFan(color, {
           count: 5,
@@ -94,6 +96,7 @@ export const FLOWERS = {
         { x: -30, y: -34, head: heads.createBud('#F4483A') },
       ],
       head: heads.POPPY_HEAD,
+      bud: [createGroup({ rotationDeg: 130 }, ...heads.createBud('#F4483A'))],
       createLeaves: color =>
         createPalmateLeaves(
           color,
@@ -123,7 +126,7 @@ export const FLOWERS = {
         { x: 0, y: -56 },
       ],
       head: heads.createSpike('#8F6BDB', 22, 7.5),
-      bud: heads.createSpike('#A3B9A9', 14, 5),
+      bud: heads.createSpike('#A59BCB', 14, 5.5),
       createLeaves: color =>
         createLeafFan(color, {
           count: 11,
@@ -149,7 +152,7 @@ export const FLOWERS = {
         { x: 17, y: -40 },
       ],
       head: heads.createBulrushHead('#7C4A2B'),
-      bud: heads.createBulrushHead('#A4BD5E'),
+      bud: heads.createBulrushHead('#8A8F3C'),
       createLeaves: color =>
         createLeafFan(color, {
           count: 6,
@@ -173,7 +176,7 @@ export const FLOWERS = {
         { x: 0, y: -38 },
       ],
       head: heads.createSpike('#4F7BE8', 48, 20),
-      bud: heads.createSpike('#9CCB86', 24, 10),
+      bud: heads.createSpike('#7FA3CF', 26, 11),
       createLeaves: color =>
         createPalmateLeaves(
           color,
@@ -197,7 +200,7 @@ export const FLOWERS = {
       stemWidth: 4.5,
       stems: [{ x: 1, y: -66 }],
       head: heads.SUNFLOWER_HEAD,
-      bud: [createGroup({ scale: 1.8 }, ...heads.createBud('#FFC531'))],
+      bud: [createGroup({ scale: 1.5 }, ...heads.createBud('#FFC531'))],
       createLeaves: color => [
         ...createVeinedLeaf(LEAF_COLORS.deep, [0, -12], -66, 33, 18),
         ...createVeinedLeaf(color, [1, -22], 66, 33, 18),
@@ -217,7 +220,7 @@ export const FLOWERS = {
         { x: -6, y: -34 },
       ],
       head: heads.FOXGLOVE_HEAD,
-      bud: heads.createSpike('#B9D98C', 34, 8),
+      bud: heads.createSpike('#D9A3C0', 34, 9),
       createLeaves: color =>
         createLeafFan(color, {
           count: 4,

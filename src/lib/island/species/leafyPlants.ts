@@ -154,7 +154,7 @@ export const LEAFY_PLANTS = {
     model: createLeafyPlant({
       sizeClass: 'large',
       sproutForm: 'miniature',
-      leafColor: '#8FBF3F',
+      leafColor: '#78AB2C',
       accentColor: '#C9C04A',
       createLeaves: forms.createBambooCanes,
       blooms: forms.BAMBOO_SHOOTS,

@@ -22,7 +22,7 @@ export const TREES = {
     premium: false,
     stageHours: [12, 72, 144],
     model: createBroadleafTree({
-      leafColor: '#96C84A',
+      leafColor: '#7DB83C',
       bloomColor: '#E3CB43',
       accentColor: '#74B9D8',
       trunk: TRUNKS.birch,
@@ -166,7 +166,7 @@ export const TREES = {
     premium: true,
     stageHours: [20, 108, 216],
     model: createBroadleafTree({
-      leafColor: '#7CBB5E',
+      leafColor: '#62AB5C',
       bloomColor: '#FBB1CB',
       accentColor: '#F58FB4',
       trunk: TRUNKS.leaning,
@@ -190,6 +190,6 @@ export const TREES = {
     priceRays: 200,
     premium: true,
     stageHours: [12, 112, 228],
-    model: createWillow('#7DB850'),
+    model: createWillow('#69A845'),
   },
 } satisfies Record<string, SpeciesDefinition>;
