@@ -137,18 +137,17 @@ describe('growth', () => {
   });
 
   test('survives setting the clock back', async () => {
-    const { services, island, getPlants } = await startIsland('rays-50');
+    const { services, island, dispose } = await startIsland('rays-50');
     await island.buyPlant('lavender', 0);
     services.clock.advanceBy(LAVENDER_SPROUT_MS);
     await new Promise(resolve => island.store.subscribe(resolve));
 
+    dispose();
+
     services.clock.advanceBy(-DAY_MS);
     const restarted = await startControllers(services);
 
-    expect([
-      getPlants()[0].stage,
-      restarted.island.store.getState().plants[0].stage,
-    ]).toEqual(['sprout', 'sprout']);
+    expect(restarted.island.store.getState().plants[0].stage).toBe('sprout');
   });
 });
 

@@ -2,10 +2,10 @@ import { memo } from 'react';
 import { createGroup, type Drawing } from '../../lib/art/drawing';
 import {
   createIslandDrawing,
-  createPlotsDrawing,
   ISLET_PLACEMENTS,
 } from '../../lib/art/island/islandDrawing';
 import { ISLAND_PALETTES } from '../../lib/art/island/islandPalettes';
+import { createPlotsDrawing } from '../../lib/art/island/plotsDrawing';
 import { createIslet } from '../../lib/art/island/scenery';
 import { createPetDrawing } from '../../lib/art/pets/petPoses';
 import { createPlantDrawing } from '../../lib/art/plants/plantDrawing';

@@ -2,13 +2,13 @@ import { Group, Oval } from '@shopify/react-native-skia';
 import { useMemo } from 'react';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 import { WHITE } from '../../lib/art/colors';
-import { createGroup, type Drawing } from '../../lib/art/drawing';
+import { createGroup } from '../../lib/art/drawing';
 import {
   createIslandDrawing,
-  createPlotsDrawing,
   ISLET_PLACEMENTS,
 } from '../../lib/art/island/islandDrawing';
 import type { IslandPalette } from '../../lib/art/island/islandPalettes';
+import { createPlotsDrawing } from '../../lib/art/island/plotsDrawing';
 import { createIslet, LAMP_COLOR } from '../../lib/art/island/scenery';
 import { SPARKLE, type Sky } from '../../lib/art/island/sky';
 import { getGrowth } from '../../lib/island/growth';
@@ -73,7 +73,7 @@ export function IslandLayer({
 }: Props) {
   const { lightColor } = sky;
   const island = useMemo(() => createIslandDrawing(palette), [palette]);
-  const islets = useMemo<Drawing>(
+  const islets = useMemo(
     () =>
       ISLET_PLACEMENTS.map(placement =>
         createGroup(placement, ...createIslet(palette)),

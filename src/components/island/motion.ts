@@ -10,7 +10,7 @@ export function getWave(timeS: number, periodS: number, phase = 0): number {
 }
 
 /** Distances are in the units of the pet's drawing. */
-export interface PetMotion {
+interface PetMotion {
   /** The period of the tail, head and leg swing. */
   periodS: number;
   /** How far the pet runs to each side. */

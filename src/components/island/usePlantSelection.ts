@@ -5,7 +5,7 @@ import type { WriteResult } from '../../controllers/island/islandController';
 import { useControllers } from '../../hooks/useControllers';
 import { findPlantAt, type Plant } from '../../lib/island/plant';
 
-export type SelectionMode = 'details' | 'moving' | 'confirmingRemoval';
+type SelectionMode = 'details' | 'moving' | 'confirmingRemoval';
 
 interface Selection {
   plantId: string;

@@ -1,7 +1,7 @@
 import { darkenColor } from '../colors';
 import { createGroup, createStroke, type Drawing } from '../drawing';
 import { sampleArc, spreadValues, traceArc } from '../paths';
-import { createBud } from './flowerHeads';
+import { createBud } from './flowerParts';
 import type { Arc } from './foliage';
 import type { PlantModel } from './plantModel';
 

@@ -3,6 +3,11 @@ import {
   createUprightFlower,
 } from '../../art/plants/flowerForms';
 import * as heads from '../../art/plants/flowerHeads';
+import {
+  createBud,
+  createCup,
+  createGlobe,
+} from '../../art/plants/flowerParts';
 import { createLeafFan } from '../../art/plants/foliage';
 import { IVORY_COLOR, LEAF_COLORS } from '../../art/plants/plantModel';
 import type { SpeciesDefinition } from './speciesDefinition';
@@ -49,7 +54,7 @@ export const BULBS = {
       headCount: 1,
       firstHeadFraction: 1,
       head: heads.SNOWDROP_HEAD,
-      bud: heads.createBud(IVORY_COLOR),
+      bud: createBud(IVORY_COLOR),
       createLeaves: color =>
         createLeafFan(color, { count: 4, spreadDeg: 26, length: 40, width: 6 }),
     }),
@@ -65,9 +70,9 @@ export const BULBS = {
       stemWidth: 3,
       stems: [
         { x: 12, y: -57 },
-        { x: -17, y: -43, scale: 0.9, head: heads.createCup('#FB8FB0') },
+        { x: -17, y: -43, scale: 0.9, head: createCup('#FB8FB0') },
       ],
-      head: heads.createCup('#F0455A'),
+      head: createCup('#F0455A'),
       createLeaves: color =>
         createLeafFan(color, {
           count: 2,
@@ -140,8 +145,8 @@ export const BULBS = {
         { x: -10, y: -72 },
         { x: 19, y: -48, scale: 0.75 },
       ],
-      head: heads.createGlobe('#B455CF', 17, 60),
-      bud: heads.createGlobe('#B58BC0', 8, 16),
+      head: createGlobe('#B455CF', 17, 60),
+      bud: createGlobe('#B58BC0', 8, 16),
       createLeaves: color =>
         createLeafFan(color, { count: 4, spreadDeg: 68, length: 32, width: 7 }),
     }),

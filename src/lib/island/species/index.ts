@@ -1,10 +1,17 @@
 import { BULBS } from './bulbs';
-import { FLOWERS } from './flowers';
+import { GARDEN_FLOWERS } from './gardenFlowers';
 import { LEAFY_PLANTS } from './leafyPlants';
 import type { SpeciesDefinition } from './speciesDefinition';
 import { TREES } from './trees';
+import { WILDFLOWERS } from './wildflowers';
 
-const DEFINITIONS = { ...FLOWERS, ...BULBS, ...LEAFY_PLANTS, ...TREES };
+const DEFINITIONS = {
+  ...WILDFLOWERS,
+  ...GARDEN_FLOWERS,
+  ...BULBS,
+  ...LEAFY_PLANTS,
+  ...TREES,
+};
 
 export type SpeciesId = keyof typeof DEFINITIONS;
 

@@ -1,8 +1,5 @@
-import {
-  createBlossom,
-  createGlobe,
-  STRAWBERRY_FRUIT,
-} from '../../art/plants/flowerHeads';
+import { STRAWBERRY_FRUIT } from '../../art/plants/flowerHeads';
+import { createBlossom, createGlobe } from '../../art/plants/flowerParts';
 import {
   createCrown,
   createLeafFan,
@@ -11,16 +8,15 @@ import {
 } from '../../art/plants/foliage';
 import * as forms from '../../art/plants/foliageForms';
 import { IVORY_COLOR, LEAF_COLORS } from '../../art/plants/plantModel';
+import * as succulents from '../../art/plants/succulentForms';
 import type { SpeciesDefinition } from './speciesDefinition';
-
-const { createLeafyPlant } = forms;
 
 export const LEAFY_PLANTS = {
   fern: {
     priceRays: 25,
     premium: false,
     stageHours: [5, 24, 56],
-    model: createLeafyPlant({
+    model: forms.createLeafyPlant({
       sizeClass: 'small',
       sproutForm: 'miniature',
       leafColor: '#3C9A55',
@@ -33,7 +29,7 @@ export const LEAFY_PLANTS = {
     priceRays: 28,
     premium: false,
     stageHours: [4, 26, 54],
-    model: createLeafyPlant({
+    model: forms.createLeafyPlant({
       sizeClass: 'small',
       sproutForm: 'leaves',
       leafColor: LEAF_COLORS.deep,
@@ -74,20 +70,20 @@ export const LEAFY_PLANTS = {
     priceRays: 52,
     premium: false,
     stageHours: [10, 48, 110],
-    model: createLeafyPlant({
+    model: forms.createLeafyPlant({
       sizeClass: 'small',
       sproutForm: 'miniature',
       leafColor: '#56AE8E',
       accentColor: '#FF8A50',
-      createLeaves: forms.createAloeLeaves,
-      blooms: forms.ALOE_FLOWER,
+      createLeaves: succulents.createAloeLeaves,
+      blooms: succulents.ALOE_FLOWER,
     }),
   },
   pumpkin: {
     priceRays: 55,
     premium: false,
     stageHours: [6, 44, 104],
-    model: createLeafyPlant({
+    model: forms.createLeafyPlant({
       sizeClass: 'small',
       sproutForm: 'leaves',
       leafColor: LEAF_COLORS.fresh,
@@ -101,7 +97,7 @@ export const LEAFY_PLANTS = {
     priceRays: 60,
     premium: false,
     stageHours: [10, 52, 112],
-    model: createLeafyPlant({
+    model: forms.createLeafyPlant({
       sizeClass: 'medium',
       sproutForm: 'leaves',
       leafColor: LEAF_COLORS.deep,
@@ -138,20 +134,20 @@ export const LEAFY_PLANTS = {
     priceRays: 65,
     premium: false,
     stageHours: [14, 66, 140],
-    model: createLeafyPlant({
+    model: forms.createLeafyPlant({
       sizeClass: 'small',
       sproutForm: 'miniature',
       leafColor: '#62B06E',
       accentColor: '#FF7FA8',
-      createLeaves: forms.createCactusPads,
-      blooms: forms.CACTUS_FLOWERS,
+      createLeaves: succulents.createCactusPads,
+      blooms: succulents.CACTUS_FLOWERS,
     }),
   },
   bamboo: {
     priceRays: 80,
     premium: false,
     stageHours: [3, 24, 100],
-    model: createLeafyPlant({
+    model: forms.createLeafyPlant({
       sizeClass: 'large',
       sproutForm: 'miniature',
       leafColor: '#78AB2C',
@@ -164,7 +160,7 @@ export const LEAFY_PLANTS = {
     priceRays: 75,
     premium: true,
     stageHours: [10, 58, 128],
-    model: createLeafyPlant({
+    model: forms.createLeafyPlant({
       sizeClass: 'medium',
       sproutForm: 'miniature',
       leafColor: '#26905E',
@@ -177,7 +173,7 @@ export const LEAFY_PLANTS = {
     priceRays: 85,
     premium: true,
     stageHours: [8, 54, 118],
-    model: createLeafyPlant({
+    model: forms.createLeafyPlant({
       sizeClass: 'small',
       sproutForm: 'leaves',
       leafColor: LEAF_COLORS.fresh,
@@ -191,13 +187,13 @@ export const LEAFY_PLANTS = {
     priceRays: 110,
     premium: true,
     stageHours: [20, 100, 200],
-    model: createLeafyPlant({
+    model: forms.createLeafyPlant({
       sizeClass: 'large',
       sproutForm: 'miniature',
       leafColor: '#4BA368',
       accentColor: '#F0A35A',
-      createLeaves: forms.createCactusColumns,
-      blooms: forms.SAGUARO_FLOWERS,
+      createLeaves: succulents.createCactusColumns,
+      blooms: succulents.SAGUARO_FLOWERS,
     }),
   },
 } satisfies Record<string, SpeciesDefinition>;

@@ -4,7 +4,7 @@ import {
   createBlossom,
   createFruit,
   createPetalRing,
-} from '../../art/plants/flowerHeads';
+} from '../../art/plants/flowerParts';
 import { BARK_COLOR, LEAF_COLORS } from '../../art/plants/plantModel';
 import {
   createBroadleafTree,
@@ -12,8 +12,8 @@ import {
   createPalm,
   createWillow,
   createWisteria,
-  TRUNKS,
 } from '../../art/plants/treeForms';
+import { TRUNKS } from '../../art/plants/trunks';
 import type { SpeciesDefinition } from './speciesDefinition';
 
 export const TREES = {
