@@ -101,11 +101,15 @@ captureState('walk-off-route', async page => {
   await expectText(page, 'You’re off the route');
 });
 
-captureState('walk-paused', async page => {
-  await walkInScenario(page, 130, ['background-denied']);
-  await walkInBackground(page, 240);
-  await expectText(page, 'Your walk paused for 4 min');
-});
+captureState(
+  'walk-paused',
+  async page => {
+    await walkInScenario(page, 130, ['background-denied']);
+    await walkInBackground(page, 240);
+    await expectText(page, 'Your walk paused for 4 min');
+  },
+  MAIN_SCREEN,
+);
 
 captureState('walk-arrived', async page => {
   await openScenario(page, 'empty');

@@ -13,7 +13,10 @@ export function useWalkSummary(walkId: string) {
   const [isAutomatic] = useState(
     () => walkTracker.store.getState().unreadSummary?.isAutomatic ?? false,
   );
-  const isForeground = useStore(deviceStatus.store, s => s.isForeground);
+  const isForeground = useStore(
+    deviceStatus.store,
+    state => state.isForeground,
+  );
   // Weather that arrives later is announced by a new list.
   const recentWalks = useStore(progress.store, state => state.recentWalks);
 

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { EarningStatus } from '../components/walk/EarningStatus';
+import { BlockerNotice } from '../components/walk/BlockerNotice';
+import { ExposureChip } from '../components/walk/ExposureChip';
 import { GuidanceBanner } from '../components/walk/GuidanceBanner';
 import { InterruptedWalkDialog } from '../components/walk/WalkDialogs';
 import { WalkMap } from '../components/walk/WalkMap';
@@ -10,6 +11,7 @@ import { WalkPanel } from '../components/walk/WalkPanel';
 import { WalkPrompt } from '../components/walk/WalkPrompt';
 import { useControllers } from '../hooks/useControllers';
 import { useIsShortScreen } from '../hooks/useIsShortScreen';
+import { useEarningBlocker, useWalkPrompt } from '../hooks/useWalkMessages';
 import type { StackScreenProps } from '../navigation/routes';
 import { spacing } from '../styles/tokens';
 
@@ -20,6 +22,8 @@ export function ActiveWalkScreen({
   const isCompact = useIsShortScreen();
   const { walkTracker } = useControllers();
   const walk = useStore(walkTracker.store, state => state.walk);
+  const blocker = useEarningBlocker(walk);
+  const prompt = useWalkPrompt(walk);
   const [topHeight, setTopHeight] = useState(0);
   const [bottomHeight, setBottomHeight] = useState(0);
   if (walk === null) {
@@ -27,6 +31,9 @@ export function ActiveWalkScreen({
     return null;
   }
   const leaveScreen = () => navigation.popTo('Tabs', { screen: 'Map' });
+  // Above a prompt, a short screen has room for one card.
+  const isCrowded = isCompact && prompt !== null;
+  const isEarning = walk.phase === 'tracking' && blocker === null;
 
   return (
     <View style={styles.screen}>
@@ -35,14 +42,19 @@ export function ActiveWalkScreen({
         style={[styles.top, { paddingTop: insets.top + spacing.sm }]}
         onLayout={event => setTopHeight(event.nativeEvent.layout.height)}
       >
-        <GuidanceBanner walk={walk} isCompact={isCompact} />
-        {walk.phase === 'tracking' && <EarningStatus walk={walk} />}
+        {!(isCrowded && blocker) && (
+          <GuidanceBanner walk={walk} isCompact={isCompact} />
+        )}
+        {blocker && <BlockerNotice blocker={blocker} />}
+        {isEarning && !isCrowded && walk.lastPoint && (
+          <ExposureChip point={walk.lastPoint} guidance={walk.guidance} />
+        )}
       </View>
       <View
         style={styles.bottom}
         onLayout={event => setBottomHeight(event.nativeEvent.layout.height)}
       >
-        <WalkPrompt walk={walk} />
+        {prompt && <WalkPrompt prompt={prompt} />}
         <WalkPanel walk={walk} isCompact={isCompact} onLeave={leaveScreen} />
       </View>
       {walk.phase === 'interrupted' && (

@@ -1,5 +1,6 @@
 import { offsetPosition, type LatLon } from '../../../src/lib/geo/coordinates';
 import type { RouteOption } from '../../../src/lib/routing/routeOption';
+import { createRouteGuide } from '../../../src/lib/walk/routeGuide';
 import { createWalkSession } from '../../../src/lib/walk/walkSession';
 import { createCornerRoute } from '../../support/walks';
 
@@ -52,6 +53,21 @@ describe('exposure', () => {
       expectedLat,
       7,
     );
+  });
+});
+
+describe('an inaccurate fix 100 m ahead', () => {
+  test.each([
+    [1000, 0],
+    [15_000, 100],
+  ])('%i ms after an accurate one gives a progress of %i m', (t, expectedM) => {
+    const guide = createRouteGuide(createCornerRoute(ORIGIN));
+    const [lat, lon] = offsetPosition(ORIGIN, 100, 90);
+
+    guide.addFix({ t: 0, lat: 52, lon: 0, accuracyM: 5, speedMps: null });
+    guide.addFix({ t, lat, lon, accuracyM: 80, speedMps: null });
+
+    expect(guide.getGuidance().progressM).toBeCloseTo(expectedM, 0);
   });
 });
 

@@ -16,6 +16,10 @@ export function SummaryFigures({ walk, runs }: WalkSummary) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const units = useUnits();
+  const formatMinuteCount = (seconds: number) =>
+    seconds > 0 && toFullMinutes(seconds) === 0
+      ? t('walk.summary.underOne')
+      : String(toFullMinutes(seconds));
   return (
     <Card style={styles.card}>
       {runs.length > 0 && <WalkedLine runs={runs} />}
@@ -30,7 +34,7 @@ export function SummaryFigures({ walk, runs }: WalkSummary) {
               ? 'walk.summary.onSunnySide'
               : 'walk.summary.inSun',
           )}
-          value={String(toFullMinutes(walk.sunSeconds))}
+          value={formatMinuteCount(walk.sunSeconds)}
           unit={t('walk.summary.minutesUnit')}
           marker={
             <View style={[styles.swatch, { backgroundColor: colors.sun }]} />
@@ -38,7 +42,7 @@ export function SummaryFigures({ walk, runs }: WalkSummary) {
         />
         <WalkFigure
           label={t('walk.summary.inShade')}
-          value={String(toFullMinutes(walk.shadeSeconds))}
+          value={formatMinuteCount(walk.shadeSeconds)}
           unit={t('walk.summary.minutesUnit')}
           marker={
             <View style={[styles.swatch, { backgroundColor: colors.shade }]} />

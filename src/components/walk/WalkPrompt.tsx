@@ -5,8 +5,8 @@ import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import type { ActiveWalk } from '../../controllers/walk/walkTrackerState';
 import { useControllers } from '../../hooks/useControllers';
+import type { Prompt } from '../../hooks/useWalkMessages';
 import { formatMinutes } from '../../i18n/formatters';
 import type { Goal } from '../../lib/sun/goal';
 import { MINUTE_MS } from '../../lib/time/durations';
@@ -82,21 +82,23 @@ function RerouteNotice() {
 function OfferNotice({ offer, goal }: { offer: RouteOffer; goal: Goal }) {
   const { t } = useTranslation();
   const { routeAdvisor } = useControllers();
+  const gain = t(`walk.offer.body.${goal}`, {
+    percent: offer.goalPercent,
+    currentPercent: offer.currentGoalPercent,
+  });
   return (
     <PromptNotice
       icon={GOAL_APPEARANCE[goal].icon}
       tone="positive"
       title={t(`walk.offer.title.${goal}`)}
-      body={t(`walk.offer.body.${goal}`, {
-        percent: offer.goalPercent,
-        currentPercent: offer.currentGoalPercent,
-        time:
-          offer.extraMin > 0
-            ? t('walk.offer.longer', {
-                duration: formatMinutes(offer.extraMin),
-              })
-            : t('walk.offer.noLonger'),
-      })}
+      body={
+        offer.extraMin > 0
+          ? t('walk.offer.longer', {
+              gain,
+              duration: formatMinutes(offer.extraMin),
+            })
+          : gain
+      }
       action={{
         label: t('walk.offer.action'),
         onPress: routeAdvisor.acceptOffer,
@@ -106,27 +108,18 @@ function OfferNotice({ offer, goal }: { offer: RouteOffer; goal: Goal }) {
   );
 }
 
-/** Shows the most urgent of the messages that the walker can answer, or nothing. */
-export function WalkPrompt({ walk }: { walk: ActiveWalk }) {
-  const { backgroundWalk, routeAdvisor } = useControllers();
-  const pausedMs = useStore(backgroundWalk.store, state => state.pausedMs);
-  const offer = useStore(routeAdvisor.store, state => state.offer);
-  if (walk.phase === 'endFailed') {
-    return <SaveFailureNotice failure="endFailed" />;
+export function WalkPrompt({ prompt }: { prompt: Prompt }) {
+  switch (prompt.kind) {
+    case 'endFailed':
+    case 'unsaved':
+      return <SaveFailureNotice failure={prompt.kind} />;
+    case 'paused':
+      return <PausedNotice pausedMs={prompt.pausedMs} />;
+    case 'offRoute':
+      return <RerouteNotice />;
+    case 'offer':
+      return <OfferNotice offer={prompt.offer} goal={prompt.goal} />;
   }
-  if (walk.phase !== 'tracking') {
-    return null;
-  }
-  if (walk.hasUnsavedFixes) {
-    return <SaveFailureNotice failure="unsaved" />;
-  }
-  if (pausedMs !== null) {
-    return <PausedNotice pausedMs={pausedMs} />;
-  }
-  if (walk.guidance.status === 'offRoute') {
-    return <RerouteNotice />;
-  }
-  return offer && <OfferNotice offer={offer} goal={walk.goal} />;
 }
 
 const styles = StyleSheet.create({

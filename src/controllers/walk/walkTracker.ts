@@ -106,13 +106,14 @@ export async function createWalkTracker(dependencies: Dependencies) {
     if (openWalk === null || getPhase() !== 'tracking') {
       return;
     }
-    const points = openWalk.session.addFix(fix);
+    const { session, writer } = openWalk;
+    const points = session.addFix(fix);
     if (points.length === 0) {
       return;
     }
-    const readings = openWalk.session.getReadings();
-    openWalk.writer.addPoints(points, readings.totals);
-    updateWalk(readings);
+    // A walk that is recovered after a kill ends at this fix.
+    writer.addPoints(points, session.getFinalTotals(fix.t));
+    updateWalk(session.getReadings());
     saveProgress();
     tileLoader.loadTilesAround(getFixPosition(fix));
 

@@ -1,7 +1,7 @@
 import type { Place } from '../../lib/geo/place';
 import type { Goal } from '../../lib/sun/goal';
 import { calculateRays, DAILY_RAY_LIMIT } from '../../lib/walk/rays';
-import { MAX_INTERVAL_MS } from '../../lib/walk/walkMeter';
+import { MAX_INTERVAL_MS, type MeterBlocker } from '../../lib/walk/walkMeter';
 import type { WalkReadings } from '../../lib/walk/walkSession';
 import type { LocationAccess } from '../../services/location';
 import type { UnreadSummary } from '../../storage/unreadSummaryRepository';
@@ -45,12 +45,20 @@ export function isWalkRunning(
   return walk?.phase === 'tracking' || walk?.phase === 'paused';
 }
 
+export type EarningBlocker =
+  | MeterBlocker
+  | 'noAccess'
+  | 'approximate'
+  | 'waitingForGps'
+  | 'dailyLimit'
+  | 'noBuildings';
+
 /** Returns why `walk` earns nothing at `nowMs`, or null while it can earn. */
 export function getEarningBlocker(
   walk: ActiveWalk,
   access: LocationAccess,
   nowMs: number,
-) {
+): EarningBlocker | null {
   const { lastPoint, blocker, priorRays } = walk;
   if (access !== 'precise') {
     return access === 'approximate' ? 'approximate' : 'noAccess';

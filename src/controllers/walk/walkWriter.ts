@@ -16,6 +16,7 @@ import {
   type WalkPlan,
 } from '../../storage/activeWalkRepository';
 import { generateUuid } from '../../storage/generateUuid';
+import { updateStreakStarts } from '../../storage/streakRepository';
 import {
   deleteTrackPoints,
   insertTrackPoints,
@@ -78,6 +79,7 @@ async function writeEnding(
   const priorRays = await sumRaysOnDate(executor, walk.localDate);
   const outcome = getWalkOutcome({ ...walk, ...totals }, endedAt, priorRays);
   await updateWalk(executor, walkId, { ...totals, ...outcome, endedAt });
+  await updateStreakStarts(executor, walk.localDate);
   await creditRays(executor, outcome.raysEarned);
   await deleteWalkPlan(executor, walkId);
   await insertUnreadSummary(executor, { walkId, isAutomatic });

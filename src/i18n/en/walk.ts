@@ -29,7 +29,7 @@ export const walk = {
     title: 'Walking to {{destination}}',
     body_one: '{{count}} ray · {{distance}} to go',
     body_other: '{{count}} rays · {{distance}} to go',
-    stopped: 'Tap to finish your walk',
+    stopped: 'Stopped · tap to open',
   },
   notification: {
     channelName: 'Walk in progress',
@@ -97,15 +97,14 @@ export const walk = {
   },
   offer: {
     title: {
-      sun: 'There’s a sunnier way from here',
-      shade: 'There’s a shadier way from here',
+      sun: 'There’s a sunnier way',
+      shade: 'There’s a shadier way',
     },
     body: {
-      sun: '{{percent}}% sun instead of {{currentPercent}}% · {{time}}',
-      shade: '{{percent}}% shade instead of {{currentPercent}}% · {{time}}',
+      sun: '{{percent}}% sun, up from {{currentPercent}}%',
+      shade: '{{percent}}% shade, up from {{currentPercent}}%',
     },
-    longer: '{{duration}} longer',
-    noLonger: 'no longer',
+    longer: '{{gain}} · {{duration}} longer',
     action: 'Switch route',
   },
   paused: {
@@ -168,6 +167,7 @@ export const walk = {
     line: 'The line you walked, in sun and shade',
     distance: 'Distance',
     minutesUnit: 'min',
+    underOne: '<1',
     inSun: 'In sun',
     onSunnySide: 'Sunny side',
     inShade: 'In shade',
@@ -180,7 +180,7 @@ export const walk = {
       shade_other: '{{count}} minutes in shade',
     },
     bonus: 'Walked over {{distance}}',
-    noBonus: 'Walk {{distance}} for {{count}} more',
+    noBonus: 'Walks of {{distance}} earn {{count}} extra',
     limit: 'Daily limit of {{limit}} reached',
     uncounted: '{{duration}} didn’t count',
     uncountedReason: 'Weak GPS, a pause or moving too fast',

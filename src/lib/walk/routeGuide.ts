@@ -1,6 +1,7 @@
 import { getDistanceM, type LatLon } from '../geo/coordinates';
 import { getExposureRanges, measureGeometry } from '../routing/routeGeometry';
 import type { RouteOption, RouteStep } from '../routing/routeOption';
+import { SECOND_MS } from '../time/durations';
 import { getFixPosition, isAccurateFix, type LocationFix } from './locationFix';
 
 export const OFF_ROUTE_DISTANCE_M = 35;
@@ -9,6 +10,9 @@ const ARRIVAL_DISTANCE_M = 25;
 
 /** Jitter at the edge of ARRIVAL_DISTANCE_M must not undo an arrival. */
 const DEPARTURE_DISTANCE_M = 60;
+
+/** An inaccurate fix moves the walker only once the last accurate one is this old. */
+const ACCURATE_FIX_HOLD_MS = 15 * SECOND_MS;
 
 /** Differences this close are noise between the live check and the route's 10 m samples. */
 const MIN_EXPOSURE_CHANGE_M = 10;
@@ -36,6 +40,7 @@ export function createRouteGuide(route: RouteOption) {
   let progressM = 0;
   let offRouteFixCount = 0;
   let hasArrived = false;
+  let accurateFixAt = -Infinity;
 
   /** Returns the point at which sun or shade is judged for `fix`. */
   function locateFix(fix: LocationFix) {
@@ -56,15 +61,16 @@ export function createRouteGuide(route: RouteOption) {
     const location = locateFix(fix);
     const isAway = location.offsetM > OFF_ROUTE_DISTANCE_M + fix.accuracyM;
     offRouteFixCount = isAway ? offRouteFixCount + 1 : 0;
-    if (!isAccurateFix(fix)) {
-      position ??= getFixPosition(fix);
+    if (isAccurateFix(fix)) {
+      accurateFixAt = fix.t;
+      hasArrived =
+        getDistanceM(getFixPosition(fix), routeEnd) <=
+        (hasArrived ? DEPARTURE_DISTANCE_M : ARRIVAL_DISTANCE_M);
+    } else if (fix.t - accurateFixAt < ACCURATE_FIX_HOLD_MS) {
       return;
     }
     position = location.position;
     progressM = isAway ? progressM : location.distanceAlongM;
-    hasArrived =
-      getDistanceM(getFixPosition(fix), routeEnd) <=
-      (hasArrived ? DEPARTURE_DISTANCE_M : ARRIVAL_DISTANCE_M);
   }
 
   function getDistanceToExposureM(inSun: boolean): number | null {
@@ -87,7 +93,9 @@ export function createRouteGuide(route: RouteOption) {
 
   function getGuidance(): Guidance {
     const { steps } = route;
-    const begunCount = steps.filter(s => s.startDistanceM <= progressM).length;
+    const begunCount = steps.filter(
+      step => step.startDistanceM <= progressM,
+    ).length;
     const nextStep = steps[Math.min(begunCount, steps.length - 1)];
     return {
       status: getStatus(),

@@ -1,3 +1,5 @@
+import { STREAK_TABLES } from './streakTables';
+
 export const WALK_TABLES = [
   `CREATE TABLE walks (
     id TEXT PRIMARY KEY,
@@ -45,4 +47,5 @@ export const WALK_TABLES = [
     rays INTEGER NOT NULL CHECK (rays >= 0),
     lifetimeRays INTEGER NOT NULL
   )`,
+  ...STREAK_TABLES,
 ];

@@ -6,14 +6,10 @@ import Satellite from 'lucide-react-native/icons/satellite';
 import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import {
-  getEarningBlocker,
-  type ActiveWalk,
-} from '../../controllers/walk/walkTrackerState';
+import type { EarningBlocker } from '../../controllers/walk/walkTrackerState';
 import { useControllers } from '../../hooks/useControllers';
 import { DAILY_RAY_LIMIT } from '../../lib/walk/rays';
 import { Notice } from '../common/Notice';
-import { ExposureChip } from './ExposureChip';
 
 const BLOCKER_ICONS = {
   noAccess: LocateOff,
@@ -25,18 +21,11 @@ const BLOCKER_ICONS = {
   noBuildings: Building,
 };
 
-/** Shows sun or shade while the walk earns, and the reason whenever it does not. */
-export function EarningStatus({ walk }: { walk: ActiveWalk }) {
+/** Says why the walk earns nothing. */
+export function BlockerNotice({ blocker }: { blocker: EarningBlocker }) {
   const { t } = useTranslation();
-  const { deviceStatus, location } = useControllers();
+  const { location } = useControllers();
   const access = useStore(location.store, state => state.access);
-  const blocker = useStore(deviceStatus.store, ({ nowMs }) =>
-    getEarningBlocker(walk, access, nowMs),
-  );
-  if (blocker === null) {
-    const { lastPoint, guidance } = walk;
-    return lastPoint && <ExposureChip point={lastPoint} guidance={guidance} />;
-  }
   const accessAction =
     access === 'undetermined'
       ? {
