@@ -13,7 +13,8 @@ export function LaunchScreen() {
     <View style={styles.screen}>
       <Image
         source={launchLogo}
-        alt={t('common.appName')}
+        accessible
+        aria-label={t('common.appName')}
         fadeDuration={0}
         style={styles.logo}
       />
