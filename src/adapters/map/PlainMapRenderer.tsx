@@ -1,5 +1,6 @@
 import { Canvas } from '@shopify/react-native-skia';
 import { useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
@@ -19,6 +20,7 @@ function snapToOriginGrid(tiles: number): number {
 }
 
 function PlainMap(props: SizedMapProps) {
+  const { t } = useTranslation();
   const { camera, markers, overlays, size } = props;
   const pose = useSharedValue(resolveCamera(camera, size));
   const [restingPose, setRestingPose] = useRestingPose(
@@ -37,7 +39,12 @@ function PlainMap(props: SizedMapProps) {
     <GestureDetector
       gesture={createPlainMapGesture(props, pose, setRestingPose)}
     >
-      <View collapsable={false} style={StyleSheet.absoluteFill}>
+      <View
+        role="region"
+        aria-label={t('common.tabs.Map')}
+        collapsable={false}
+        style={StyleSheet.absoluteFill}
+      >
         <Canvas style={size}>
           {overlays.map(overlay => (
             <PlainOverlay
