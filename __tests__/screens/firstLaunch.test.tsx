@@ -1,12 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { LocationAccess } from '../../src/services/location';
 import { readSettings } from '../../src/storage/settingsRepository';
+import { findButton, pressButton } from '../support/buttons';
 import { renderApp } from '../support/renderApp';
 import { createTestServices } from '../support/testServices';
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function typeCity(text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText('City or town'), text);
@@ -94,5 +91,5 @@ test('reports a failed save and keeps the match', async () => {
   await pressButton('Tromsø');
 
   expect(await screen.findByText(/couldn’t be saved/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Tromsø' })).toBeOnTheScreen();
+  expect(await findButton('Tromsø')).toBeOnTheScreen();
 });

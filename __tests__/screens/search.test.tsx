@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { City } from '../../dev/city/city';
 import type { ScenarioName } from '../../dev/scenarios/arrangeScenarios';
 import { listDestinations } from '../../src/storage/destinationRepository';
+import { findButton, pressButton } from '../support/buttons';
 import { renderApp } from '../support/renderApp';
 import { createTestServices } from '../support/testServices';
 
@@ -25,15 +26,6 @@ const CITY: City = {
     },
   ],
 };
-
-function findButton(name: string | RegExp) {
-  return screen.findByRole('button', { name });
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await findButton(name);
-  await act(async () => fireEvent.press(button));
-}
 
 function typeText(text: string, placeholder = 'Where to?'): void {
   fireEvent.changeText(screen.getByPlaceholderText(placeholder), text);
@@ -143,4 +135,13 @@ test('offers "My location" as the start once there is a fix', async () => {
   });
 
   expect(await findButton(/^My location/)).toBeOnTheScreen();
+});
+
+test('does not suggest the destination as the start', async () => {
+  await openSearch('location-denied');
+  await pickCafe();
+
+  await pressButton('From: Choose a start');
+
+  expect(screen.getByText('Where does your walk begin?')).toBeOnTheScreen();
 });

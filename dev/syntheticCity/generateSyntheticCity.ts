@@ -102,7 +102,10 @@ function addBusinesses(plan: CityPlan): void {
   plan.nodes.push(BOATHOUSE);
 }
 
-/** Generates a riverside town. Its center is on the promenade, beside the market square. */
+/**
+ * Generates a riverside town. Its center is on the promenade, beside the market
+ * square. Tests rely on the default town, which any added random draw changes.
+ */
 export function generateSyntheticCity({
   seed = DEFAULT_SEED,
   center = DEFAULT_CITY_CENTER,

@@ -16,13 +16,15 @@ import { createNamedStreet, createStreet } from './streets';
 const RING_ROAD_SIDE_COUNT = 12;
 const RING_ROAD_RADIUS_FACTOR: Range = [1.04, 1.14];
 const DISTRICT_SIZE_M: Range = [420, 680];
-const AVENUE_SPACING_M = 640;
+const AVENUE_SPACING_M = 544;
+/** Keeps the outermost avenues clear of the ring road. */
+const AVENUE_SHARE_OF_WIDTH = 0.85;
 const MAX_AVENUE_TILT_RAD = toRadians(16);
 const MAX_ROAD_TILT_RAD = toRadians(24);
 
 const GRAND_BOULEVARD_START_X = 250;
 
-/** The diagonal that leads from the old town to the north-east. */
+/** The diagonal that leads from the old town to the station. */
 const GRAND_BOULEVARD: Frontage = {
   plane: createHalfPlane([300, 330], getDirection(toRadians(132))),
   street: createNamedStreet('boulevard', 'Grand Boulevard'),
@@ -44,9 +46,11 @@ function createTownLand({ random, halfSizeM }: CityPlan): Block {
 
 /** Returns the avenues that cross the river, from west to east. */
 export function createAvenues(plan: CityPlan): Frontage[] {
-  const countPerSide = Math.round(plan.halfSizeM / AVENUE_SPACING_M);
+  const countPerSide = Math.round(
+    (AVENUE_SHARE_OF_WIDTH * plan.halfSizeM) / AVENUE_SPACING_M,
+  );
   return Array.from({ length: 2 * countPerSide }, (_, index) => {
-    const x = (index - countPerSide + 0.5) * AVENUE_SPACING_M * 0.85;
+    const x = (index - countPerSide + 0.5) * AVENUE_SPACING_M;
     const tiltRad = plan.random.nextJitter(MAX_AVENUE_TILT_RAD);
     return {
       plane: createHalfPlane([x, 0], getDirection(tiltRad)),

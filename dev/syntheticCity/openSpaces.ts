@@ -17,6 +17,8 @@ import {
 
 const FOOTWAY: OsmTags = { highway: 'footway' };
 const PARK_AREA_PER_TREE_M2 = 330;
+/** Leaves a treeless margin along the edge. */
+const TREE_SHARE_OF_AREA = 0.85;
 const MIN_GATE_SPACING_M = 45;
 const SQUARE_TREE_MARGIN_M = 5;
 /** Multiples of it spread evenly modulo 1, so trees do not clump. */
@@ -39,7 +41,8 @@ export function scatterTrees(
       const areaFraction =
         (treeIndex * GOLDEN_RATIO + random.nextNumber([0, 0.25])) % 1;
       const outwardFraction = Math.sqrt(
-        innerFraction ** 2 + areaFraction * (0.85 - innerFraction ** 2),
+        innerFraction ** 2 +
+          areaFraction * (TREE_SHARE_OF_AREA - innerFraction ** 2),
       );
       const edgePoint = interpolatePoints(from, to, alongFraction);
       addTree(plan, interpolatePoints(center, edgePoint, outwardFraction));
@@ -47,7 +50,7 @@ export function scatterTrees(
   });
 }
 
-/** Returns the street corners of `block`, without those close to the previous one. */
+/** Returns the street corners of `block`, without those close to the next one. */
 function getCorners({ outline }: Block): PlanarPoint[] {
   return outline.filter(
     (corner, index) =>
@@ -130,7 +133,7 @@ export function addPavedSquare(
   }).forEach(point => addTree(plan, point));
 }
 
-/** Returns the distance from `origin` to the edge of the buildable land, along `angleRad`. */
+/** Returns about the distance from `origin` to the surrounding streets, along `angleRad`. */
 function getReachM(block: Block, origin: PlanarPoint, angleRad: number) {
   const direction = getDirection(angleRad);
   // A p-norm of the inverse distances rounds off the corners.

@@ -50,7 +50,7 @@ captureState('search-loading', async page => {
 captureState('search-results', showResults, MAIN_SCREEN);
 
 captureState('search-no-match', async page => {
-  await searchFor(page, 'Atlantis 🐙');
+  await searchFor(page, 'Atlantis');
   await expect(page.getByText('No places found')).toBeVisible();
 });
 

@@ -1,10 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
-
-const MIN_REGULAR_FRAME_HEIGHT = 640;
 
 interface Props extends PropsWithChildren {
   scene: ReactNode;
@@ -13,7 +11,7 @@ interface Props extends PropsWithChildren {
 
 /** An illustration that takes the height left by the title and `children`. */
 export function ScenePage({ scene, title, children }: Props) {
-  const isCompact = useSafeAreaFrame().height < MIN_REGULAR_FRAME_HEIGHT;
+  const isCompact = useIsShortScreen();
   return (
     <ScrollView
       alwaysBounceVertical={false}

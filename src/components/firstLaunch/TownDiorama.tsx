@@ -15,7 +15,6 @@ import {
 } from './sceneParts';
 
 const { butter, coral, lilac, mint, rose } = HOUSE_COLORS;
-const SHADOW_COLOR = '#C3C5E2';
 
 /** From the back to the front, which is the order of drawing. */
 const HOUSES: IsometricHouseShape[] = [
@@ -138,7 +137,7 @@ export function TownDiorama({ size, overlay }: Props) {
           <Polygon
             key={index}
             points={toSvgPoints(getShadowOutline(house))}
-            fill={SHADOW_COLOR}
+            fill={ART_COLORS.pavementShade}
           />
         ))}
         <Slab outline={PARK} color={ART_COLORS.grass} />

@@ -24,9 +24,12 @@ export function SearchSuggestions({
   onClearRecent,
 }: Props) {
   const { t } = useTranslation();
-  const { location, recentDestinations } = useControllers();
+  const { location, recentDestinations, routePlanner } = useControllers();
   const hasFix = useStore(location.store, state => state.fix !== null);
-  const { places } = useStore(recentDestinations.store);
+  const destination = useStore(routePlanner.store, state => state.destination);
+  const places = useStore(recentDestinations.store).places.filter(
+    ({ name }) => target !== 'start' || name !== destination?.name,
+  );
   return (
     <>
       {target === 'start' && hasFix && (
