@@ -48,7 +48,8 @@ export function useSimulatedBaseMapStatus(
   const status = useStore(network.store, state =>
     getBaseMapStatus(state.failures.baseMap),
   );
-  useEffect(() => onStatusChange?.(status), [onStatusChange, status]);
+  const reportStatus = useEffectEvent(() => onStatusChange?.(status));
+  useEffect(() => reportStatus(), [status]);
   return status;
 }
 

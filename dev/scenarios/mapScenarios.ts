@@ -1,4 +1,3 @@
-import { getSolarTimeMs } from '../fakes/createFakeServices';
 import type { Scenario } from './scenario';
 
 export const MAP_SCENARIOS = {
@@ -12,5 +11,4 @@ export const MAP_SCENARIOS = {
   },
   'location-denied-no-city': ({ permissions }) =>
     permissions.setAccess('denied'),
-  morning: ({ city, clock }) => clock.setNowMs(getSolarTimeMs(city, 8.5)),
 } satisfies Record<string, Scenario>;

@@ -72,3 +72,20 @@ export async function tapDepartureSlider(
   const { width, height } = (await slider.boundingBox())!;
   await slider.tap({ position: { x: width * fraction, y: height / 2 } });
 }
+
+/** Resolves once the map on screen is not loading buildings. */
+export async function waitForShadows(page: Page): Promise<void> {
+  await expect(
+    page.getByRole('radio', { name: 'Sun', exact: true }),
+  ).toBeVisible();
+  await expect(
+    page.getByRole('status').filter({ hasText: 'Loading shadows' }),
+  ).toHaveCount(0);
+}
+
+export async function selectGoal(
+  page: Page,
+  name: 'Sun' | 'Shade',
+): Promise<void> {
+  await page.getByRole('radio', { name, exact: true }).tap();
+}

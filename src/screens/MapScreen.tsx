@@ -7,6 +7,7 @@ import { HomeMap } from '../components/map/HomeMap';
 import { MapGoalSwitch } from '../components/map/MapGoalSwitch';
 import { NoPositionPanel } from '../components/map/NoPositionPanel';
 import { SearchButton } from '../components/map/SearchButton';
+import { WalkInProgressBanner } from '../components/walk/WalkInProgressBanner';
 import { useControllers } from '../hooks/useControllers';
 import { useLayoutHeight } from '../hooks/useLayoutHeight';
 import { useWalkerLocation } from '../hooks/useWalkerLocation';
@@ -51,6 +52,7 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>) {
           <MapGoalSwitch />
           <WalletBadge />
         </View>
+        <WalkInProgressBanner />
       </View>
       {center ? (
         <HomeMap

@@ -17,8 +17,6 @@ function createMap(container: HTMLElement): MapLibreMap {
     dragRotate: false,
     maxPitch: 0,
     maxZoom: 19,
-    // Extrusions have no antialiasing, so a low-density screen would show jagged shadows.
-    pixelRatio: Math.max(window.devicePixelRatio, 1.5),
     trackResize: false,
   });
   map.touchZoomRotate.disableRotation();

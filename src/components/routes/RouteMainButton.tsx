@@ -7,6 +7,7 @@ import { isLocationGranted } from '../../controllers/core/locationController';
 import { getSelectedRoute } from '../../controllers/routes/routePlannerState';
 import { useControllers } from '../../hooks/useControllers';
 import { Button } from '../common/Button';
+import { StartWalkButton } from '../walk/StartWalkButton';
 
 interface Props {
   onShowDirections(): void;
@@ -41,7 +42,7 @@ export function RouteMainButton({
       );
     }
     return isGranted ? (
-      <Button label="Start" onPress={onShowDirections} />
+      <StartWalkButton route={route} destination={destination} />
     ) : (
       <Button
         icon={ListIcon}

@@ -34,8 +34,8 @@ export const routes = {
     noSun: 'No sun on any route at this time',
     noShade: 'No shade on any route at this time',
     aboutTheSame: 'These routes are about the same',
-    oneRoute: 'There’s only one sensible way there',
-    twoRoutes: 'There are only two sensible ways there',
+    oneRoute: 'We found just one route',
+    twoRoutes: 'We found just two routes',
   },
   departure: {
     label: 'Departure time',
