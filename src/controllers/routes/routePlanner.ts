@@ -5,14 +5,14 @@ import { rankRoutes } from '../../lib/routing/ranking';
 import type { RouteOption } from '../../lib/routing/routeOption';
 import { findMostSimilarRoute } from '../../lib/routing/routeOverlap';
 import { MINUTE_MS } from '../../lib/time/durations';
+import { getFixPosition } from '../../lib/walk/locationFix';
 import type { Clock } from '../../services/device';
-import type { DeviceStatusController } from '../core/deviceStatusController';
-import type { GoalController } from '../core/goalController';
-import {
-  isLocationGranted,
-  type LocationController,
-} from '../core/locationController';
+import { isLocationGranted } from '../core/locationController';
 import type { Lifetime } from '../lifetime';
+import {
+  subscribeToPlanTriggers,
+  type PlanTriggerSources,
+} from './planTriggers';
 import type { RouteFinder, RouteSearchResult } from './routeFinder';
 import {
   getFailureKind,
@@ -28,12 +28,9 @@ const SEARCH_INTERVAL_MS = 5 * MINUTE_MS;
 const RESCORING_HORIZON_MS =
   MAX_DEPARTURE_OFFSET_MIN * MINUTE_MS + SEARCH_INTERVAL_MS;
 
-interface Dependencies {
+interface Dependencies extends PlanTriggerSources {
   clock: Clock;
-  deviceStatus: DeviceStatusController;
-  goalSwitch: GoalController;
   lifetime: Lifetime;
-  location: LocationController;
   routeFinder: RouteFinder;
 }
 
@@ -53,14 +50,8 @@ function labelEndpoint(endpoint: Endpoint, result: RouteSearchResult): Place {
   return name ? { name, position: endpoint.position } : endpoint;
 }
 
-export function createRoutePlanner({
-  clock,
-  deviceStatus,
-  goalSwitch,
-  lifetime,
-  location,
-  routeFinder,
-}: Dependencies) {
+export function createRoutePlanner(dependencies: Dependencies) {
+  const { clock, goalSwitch, lifetime, location, routeFinder } = dependencies;
   const store = createStore<RoutePlannerState>(() => IDLE_STATE);
   let plan: Plan | null = null;
   let request: AbortController | null = null;
@@ -72,7 +63,7 @@ export function createRoutePlanner({
 
   function getOrigin(): LatLon | null {
     const { fix } = location.store.getState();
-    return store.getState().start?.position ?? (fix && [fix.lat, fix.lon]);
+    return store.getState().start?.position ?? (fix && getFixPosition(fix));
   }
 
   function rankByGoal(routes: RouteOption[]): RouteOption[] {
@@ -122,14 +113,15 @@ export function createRoutePlanner({
       previous === null || (keepsTopRank && previous === state.routes[0])
         ? routes[0]
         : findMostSimilarRoute(routes, previous);
-    plan = {
+    const shown = {
       destination: labelEndpoint(destination, result),
       origin,
-      result,
       selectedRouteId: selected.id,
     };
+    plan = { ...shown, result };
     store.setState({
-      ...getPlanState(),
+      ...shown,
+      routes,
       start: state.start && labelEndpoint(state.start, result),
       status: 'ready',
       failure: null,
@@ -154,6 +146,7 @@ export function createRoutePlanner({
     if (!isRefresh) {
       store.setState({ status: 'loading', progress: 0, failure: null });
     }
+    const { departureOffsetMin } = store.getState();
     try {
       const result = await routeFinder.searchRoutes({
         origin,
@@ -165,6 +158,9 @@ export function createRoutePlanner({
       });
       if (!signal.aborted) {
         showResult(destination, origin, result, !isRefresh);
+        if (departureOffsetMin !== store.getState().departureOffsetMin) {
+          rescoreRoutes();
+        }
       }
     } catch (error) {
       if (!signal.aborted) {
@@ -233,30 +229,19 @@ export function createRoutePlanner({
     }
   }
 
-  deviceStatus.store.subscribe((device, previous) => {
-    if (!device.isForeground) {
-      return;
-    }
-    if (device.minuteMs !== previous.minuteMs || !previous.isForeground) {
-      refreshPlan();
-    }
-    const isReconnected = device.isOnline && !previous.isOnline;
-    if (isReconnected && store.getState().failure?.kind === 'connection') {
-      retry();
-    }
-  });
-  location.store.subscribe(() => {
-    const { status } = store.getState();
-    if (status === 'locating' || status === 'needsStart') {
-      searchAgain();
-    }
-  });
-  goalSwitch.store.subscribe(() => {
+  function selectTopRoute(): void {
     const routes = rankByGoal(store.getState().routes);
     if (plan && routes.length > 0) {
       plan = { ...plan, selectedRouteId: routes[0].id };
       store.setState({ routes, selectedRouteId: routes[0].id });
     }
+  }
+
+  subscribeToPlanTriggers(dependencies, store, {
+    refreshPlan,
+    retry,
+    searchAgain,
+    selectTopRoute,
   });
   lifetime.addCleanup(cancelRequest);
 

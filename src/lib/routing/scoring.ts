@@ -9,13 +9,23 @@ import {
 } from './routeGeometry';
 import {
   WALKING_SPEED_MPS,
+  type DistanceRange,
   type RouteOption,
   type RoutePath,
   type RouteSegment,
 } from './routeOption';
 import type { ShadowMap } from './routingMap';
 
-const SAMPLE_INTERVAL_M = 10;
+export const SAMPLE_INTERVAL_M = 10;
+
+export function isCoveredAt(
+  coveredRanges: readonly DistanceRange[],
+  distanceM: number,
+): boolean {
+  return coveredRanges.some(
+    ({ startM, endM }) => distanceM >= startM && distanceM < endM,
+  );
+}
 
 /** Returns the sun at the moment the walker has covered `distanceM`. */
 export function getSunOnArrival(
@@ -39,10 +49,7 @@ function sampleSunlight(
   );
   return Array.from({ length: Math.max(sampleCount, 1) }, (_, sampleIndex) => {
     const distanceM = sampleIndex * SAMPLE_INTERVAL_M;
-    const isCovered = coveredRanges.some(
-      ({ startM, endM }) => distanceM >= startM && distanceM < endM,
-    );
-    if (isCovered) {
+    if (isCoveredAt(coveredRanges, distanceM)) {
       return false;
     }
     const position = line.getPositionAt(distanceM);
