@@ -17,9 +17,9 @@ import type { Directions } from '../../services/Directions';
 import type { TimeSlicer } from '../../services/timeSlicer';
 
 export interface RouteOptionsDependencies {
-  clock: Clock;
+  clock: Pick<Clock, 'getNowMs'>;
   directions: Directions;
-  timeSlicer: TimeSlicer;
+  timeSlicer: Pick<TimeSlicer, 'yieldIfDue'>;
 }
 
 /** Asks for alternatives, fills up through the offset waypoints, and scores the result. */

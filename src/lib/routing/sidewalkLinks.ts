@@ -4,8 +4,9 @@ import { offsetPolyline, slicePolyline } from './polyline';
 import type { StreetSide } from './routeOption';
 import type { Junction, StreetEdge } from './streetGraph';
 
-/** The length over which a link leaves its corner and reaches its own line. */
-const TRANSITION_LENGTH_M = 3;
+/** A link moves from its corner onto its own line over this many metres per metre sideways. */
+const TRANSITION_RATIO = 2;
+const MIN_TRANSITION_LENGTH_M = 3;
 
 /** The pavement between two neighbouring streets at a junction. */
 export interface Corner {
@@ -33,16 +34,27 @@ export interface Link {
   direction: PlanarPoint;
 }
 
-/** Returns how far along `edge` from `corner` the link's own line begins. */
-function getSetbackM({ point, junction }: Corner, edge: StreetEdge): number {
+/**
+ * Returns how far along `edge` from `corner` the link's own line begins.
+ * That line runs `leftM` to the left, looking away from the junction.
+ */
+function getSetbackM(
+  { point, junction }: Corner,
+  edge: StreetEdge,
+  leftM: number,
+): number {
   if (point === junction.point) {
-    return 0;
+    return Math.abs(leftM) * TRANSITION_RATIO;
   }
   const direction = getArmDirection(junction, edge);
-  const alongM =
-    (point[0] - junction.point[0]) * direction[0] +
-    (point[1] - junction.point[1]) * direction[1];
-  return Math.max(alongM, 0) + TRANSITION_LENGTH_M;
+  const x = point[0] - junction.point[0];
+  const y = point[1] - junction.point[1];
+  const alongM = x * direction[0] + y * direction[1];
+  const sidewaysM = Math.abs(y * direction[0] - x * direction[1] - leftM);
+  return (
+    Math.max(alongM, 0) +
+    Math.max(sidewaysM * TRANSITION_RATIO, MIN_TRANSITION_LENGTH_M)
+  );
 }
 
 /** Returns the line between two corners that runs `leftM` to the left of `edge`. */
@@ -52,8 +64,8 @@ export function getLinkPoints(
   to: Corner,
   leftM: number,
 ): PlanarPoint[] {
-  const startM = getSetbackM(from, edge);
-  const endM = edge.lengthM - getSetbackM(to, edge);
+  const startM = getSetbackM(from, edge, leftM);
+  const endM = edge.lengthM - getSetbackM(to, edge, -leftM);
   if (leftM === 0 && startM === 0 && endM === edge.lengthM) {
     return edge.points;
   }
