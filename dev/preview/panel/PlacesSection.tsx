@@ -8,7 +8,7 @@ import { Section, type SectionProps } from './controls';
 const SUGGESTED_CATEGORIES: PlaceCategory[] = [
   'park',
   'cafe',
-  'landmark',
+  'shop',
   'station',
 ];
 const SUGGESTED_DISTANCE_M = 950;
@@ -33,12 +33,10 @@ export function PlacesSection({ preview: { city } }: SectionProps) {
   return (
     <Section title={`You are in ${city.name}`}>
       <p>
-        Search for <b>{names.join(', ')}</b>, a street or an address. Or press
-        and hold the map to drop a pin.
+        Search for {names.map(name => `“${name}”`).join(', ')}, a street or an
+        address. Or press and hold the map to drop a pin.
       </p>
-      <p>
-        When the app asks for a city, type <b>{city.name}</b>.
-      </p>
+      <p>When the app asks for a city, type “{city.name}”.</p>
     </Section>
   );
 }

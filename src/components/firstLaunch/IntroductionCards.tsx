@@ -48,7 +48,7 @@ export function IntroductionCards({ onFinish }: { onFinish(): void }) {
   return (
     <SafeAreaView style={styles.screen}>
       <View style={styles.header}>
-        <AppText variant="button">{t('common.appName')}</AppText>
+        <AppText variant="bodyStrong">{t('common.appName')}</AppText>
         {!isLastCard && (
           <Button
             variant="text"

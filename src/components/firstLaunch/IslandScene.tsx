@@ -13,7 +13,7 @@ const RAYS = [
   { top: 54, left: 290, size: 16 },
   { top: 4, left: 238, size: 13 },
   { top: 96, left: 10, size: 22 },
-  { top: 250, left: 250, size: 15 },
+  { top: 276, left: 276, size: 15 },
 ];
 
 /** The planted island with its fox, among clouds and rays. */
