@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Button } from '../components/common/Button';
-import { MapStatus } from '../components/map/MapStatus';
 import { StatusPill } from '../components/map/StatusPill';
 import { DepartureSlider } from '../components/routes/DepartureSlider';
 import { DirectionsList } from '../components/routes/DirectionsList';
@@ -24,7 +23,6 @@ import { getSelectedRoute } from '../controllers/routes/routePlannerState';
 import { useControllers } from '../hooks/useControllers';
 import type { LatLon } from '../lib/geo/coordinates';
 import type { StackScreenProps } from '../navigation/routes';
-import type { BaseMapStatus } from '../services/MapRenderer';
 
 type Mode = 'compare' | 'directions' | 'pickStart';
 
@@ -37,11 +35,11 @@ export function RouteOptionsScreen({
   const { destination, status } = plan;
   const route = getSelectedRoute(plan);
   const [mode, setMode] = useState<Mode>('compare');
-  const [baseMapStatus, setBaseMapStatus] = useState<BaseMapStatus>('ready');
   const topInset = useSafeAreaInsets().top + TOP_CONTROLS_HEIGHT;
+  const hasCards = route !== null || status === 'loading';
   const sheet = useSheetLayout({
     topInset,
-    isCollapsible: route !== null || status === 'loading',
+    isCollapsible: hasCards,
   });
   const isPickingStart =
     mode === 'pickStart' || status === 'needsStart' || status === 'locating';
@@ -79,18 +77,20 @@ export function RouteOptionsScreen({
         topInset={topInset}
         sheet={sheet}
         onLongPress={dropPin}
-        onStatusChange={setBaseMapStatus}
       />
       <RouteTopControls onBack={navigation.goBack}>
-        {isPickingStart ? (
+        {isPickingStart && (
           <StatusPill icon={Pointer} label={t('routes.from.hint')} />
-        ) : (
-          <MapStatus baseMapStatus={baseMapStatus} />
         )}
       </RouteTopControls>
       <RouteSheet
         layout={sheet}
-        header={<RouteSheetTitle name={destination.name} />}
+        header={
+          <RouteSheetTitle
+            destinationName={destination.name}
+            showsWeather={route !== null && !steps && !sheet.isCollapsed}
+          />
+        }
         footer={
           steps ? (
             <Button
@@ -100,7 +100,7 @@ export function RouteOptionsScreen({
             />
           ) : (
             <>
-              {(route !== null || status === 'loading') && <DepartureSlider />}
+              {hasCards && <DepartureSlider />}
               <RouteMainButton
                 onShowDirections={showDirections}
                 onSearch={openSearch}

@@ -10,12 +10,15 @@ import type {
   MapPadding,
   MapRendererProps,
 } from '../../services/MapRenderer';
-import { useTheme } from '../../styles/theme';
+import { createStylesHook, useTheme } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { createMarkers, type MarkerPositions } from './MapMarkers';
 import { useCameraCommand } from './useCameraCommand';
 import { useMapOverlays, type RouteContent } from './useMapOverlays';
+
+/** Height of the attribution above its inset, with its margin. */
+export const ATTRIBUTION_HEIGHT = 28;
 
 interface Props
   extends RouteContent,
@@ -45,6 +48,7 @@ export function SunMap({
   const { t } = useTranslation();
   const { MapRenderer } = useControllers();
   const { colorScheme } = useTheme();
+  const styles = useStyles();
   const [baseMapStatus, setBaseMapStatus] = useState<BaseMapStatus>('ready');
   const [height, handleLayout] = useLayoutHeight(Infinity);
   // The map shows beside the sheet's rounded corners.
@@ -84,6 +88,16 @@ export function SunMap({
   );
 }
 
-const styles = StyleSheet.create({
-  credit: { position: 'absolute', left: spacing.lg, pointerEvents: 'none' },
-});
+const useStyles = createStylesHook(colors => ({
+  credit: {
+    position: 'absolute',
+    left: spacing.lg,
+    maxWidth: '70%',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
+    borderRadius: radii.small,
+    overflow: 'hidden',
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
+  },
+}));

@@ -71,7 +71,7 @@ export function DepartureSlider() {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  // A fixed width keeps the track still under the finger while the label changes.
-  label: { width: 88 },
+  // The width keeps the track still under the finger while the label changes.
+  label: { minWidth: 88 },
   slider: { flex: 1, height: MIN_TOUCH_SIZE },
 });

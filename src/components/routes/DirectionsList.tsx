@@ -43,8 +43,9 @@ function StepRow({ step }: { step: RouteStep }) {
 }
 
 export function DirectionsList({ steps }: { steps: RouteStep[] }) {
+  const styles = useStyles();
   return (
-    <View role="list">
+    <View role="list" style={styles.list}>
       {steps.map((step, index) => (
         <StepRow key={index} step={step} />
       ))}
@@ -53,6 +54,7 @@ export function DirectionsList({ steps }: { steps: RouteStep[] }) {
 }
 
 const useStyles = createStylesHook(colors => ({
+  list: { paddingBottom: spacing.sm },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

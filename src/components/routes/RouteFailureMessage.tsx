@@ -4,11 +4,13 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { RouteFailure } from '../../controllers/routes/routePlannerState';
 import { useControllers } from '../../hooks/useControllers';
 import { useUnits } from '../../hooks/useUnits';
 import { formatDistance } from '../../i18n/formatters';
 import { MAX_TRIP_DISTANCE_M } from '../../lib/routing/trip';
+import { spacing } from '../../styles/tokens';
 import { MessagePanel } from '../common/MessagePanel';
 import { Notice } from '../common/Notice';
 
@@ -43,6 +45,7 @@ export function RouteFailureMessage({ kind, hasRoutes }: Props) {
   return kind === 'connection' ? (
     <Notice
       tone="error"
+      style={styles.notice}
       icon={icon}
       title={title}
       action={{ label: t('common.retry'), onPress: routePlanner.retry }}
@@ -50,9 +53,12 @@ export function RouteFailureMessage({ kind, hasRoutes }: Props) {
   ) : (
     <Notice
       tone="error"
+      style={styles.notice}
       icon={icon}
       title={title}
       body={t('routes.failures.lastRoutes')}
     />
   );
 }
+
+const styles = StyleSheet.create({ notice: { marginBottom: spacing.sm } });

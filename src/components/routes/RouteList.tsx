@@ -7,6 +7,7 @@ import { compareWithShortest } from '../../lib/routing/ranking';
 import { isOvercast } from '../../lib/weather/weatherSnapshot';
 import { spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
+import { WeatherCredit } from '../common/WeatherCredit';
 import { RouteOptionCard } from './RouteOptionCard';
 
 const REORDER_TRANSITION = LinearTransition.duration(320);
@@ -61,6 +62,11 @@ export function RouteList({ isCollapsed, onTopCardLayout }: Props) {
       >
         {t('routes.estimate')}
       </AppText>
+      {weather !== null && (
+        <View style={styles.credit}>
+          <WeatherCredit />
+        </View>
+      )}
     </View>
   );
 }
@@ -70,4 +76,6 @@ const styles = StyleSheet.create({
   // Mounts anew in whichever card is on top, so its layout is reported after a reorder.
   measurer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   estimate: { marginTop: spacing.sm },
+  // The link's touch target is taller than its line of text.
+  credit: { marginTop: -14, marginBottom: -spacing.md },
 });

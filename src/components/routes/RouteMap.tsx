@@ -5,30 +5,22 @@ import { useControllers } from '../../hooks/useControllers';
 import { useWalkerLocation } from '../../hooks/useWalkerLocation';
 import type { LatLon } from '../../lib/geo/coordinates';
 import { MINUTE_MS } from '../../lib/time/durations';
-import type { BaseMapStatus } from '../../services/MapRenderer';
+
 import { spacing } from '../../styles/tokens';
 import { PIN_HEIGHT } from '../map/MapMarkers';
-import { SunMap } from '../map/SunMap';
+import { ATTRIBUTION_HEIGHT, SunMap } from '../map/SunMap';
 import { useRouteCameraTarget } from './useRouteCameraTarget';
 import type { SheetLayout } from './useSheetLayout';
-
-const ATTRIBUTION_HEIGHT = 36;
 
 interface Props {
   destination: LatLon;
   topInset: number;
   sheet: SheetLayout;
   onLongPress(position: LatLon): void;
-  onStatusChange(status: BaseMapStatus): void;
 }
 
 /** Shows the plan, over the shadows of its departure time. */
-export function RouteMap({
-  destination,
-  topInset,
-  sheet,
-  ...mapEvents
-}: Props) {
+export function RouteMap({ destination, topInset, sheet, onLongPress }: Props) {
   const { routePlanner, shadowLayer } = useControllers();
   const plan = useStore(routePlanner.store);
   const { routes, start, departureOffsetMin } = plan;
@@ -57,9 +49,9 @@ export function RouteMap({
     <SunMap
       cameraTarget={cameraTarget}
       padding={{
-        top: topInset + PIN_HEIGHT - spacing.md,
+        top: topInset + PIN_HEIGHT - spacing.sm,
         right: spacing.xxl,
-        bottom: sheet.cameraInset + ATTRIBUTION_HEIGHT,
+        bottom: sheet.cameraInset + ATTRIBUTION_HEIGHT + spacing.sm,
         left: spacing.xxl,
       }}
       attributionInset={sheet.coveredHeight}
@@ -70,7 +62,7 @@ export function RouteMap({
       start={start?.position}
       destination={destination}
       position={position}
-      {...mapEvents}
+      onLongPress={onLongPress}
     />
   );
 }

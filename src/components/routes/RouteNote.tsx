@@ -104,6 +104,7 @@ const useStyles = createStylesHook(colors => ({
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: 6,
+    marginBottom: spacing.sm,
     borderRadius: radii.small,
     backgroundColor: colors.surfaceMuted,
   },

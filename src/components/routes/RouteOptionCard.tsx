@@ -63,7 +63,7 @@ export function RouteOptionCard({
       style={[styles.card, isSelected && styles.selected]}
     >
       <View style={styles.titleRow}>
-        <AppText variant="bodyStrong" numberOfLines={1} style={styles.fill}>
+        <AppText variant="bodyStrong" numberOfLines={2} style={styles.fill}>
           {title}
         </AppText>
         <AppText variant="number" style={styles.percent}>

@@ -54,7 +54,7 @@ export function RouteProgress({ isLocating, progress }: Props) {
 }
 
 const useStyles = createStylesHook(colors => ({
-  list: { gap: spacing.sm },
+  list: { gap: spacing.sm, paddingBottom: spacing.xl },
   card: {
     justifyContent: 'center',
     gap: 10,

@@ -9,7 +9,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../../styles/theme';
-import { FLOATING_SHADOW, radii, spacing } from '../../styles/tokens';
+import {
+  FLOATING_SHADOW,
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+} from '../../styles/tokens';
 import { IconButton } from '../common/IconButton';
 import type { SheetLayout } from './useSheetLayout';
 
@@ -30,22 +35,27 @@ export function RouteSheet({ layout, header, footer, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { collapsedHeight, expandedHeight, isCollapsed, setIsCollapsed } =
-    layout;
-  const isCollapsible = collapsedHeight < expandedHeight;
+  const {
+    collapsedHeight,
+    expandedHeight,
+    isCollapsible,
+    isCollapsed,
+    setIsCollapsed,
+  } = layout;
+  // Always two: the sheet throws when `index` and the number of snap points change together.
   const snapPoints = useMemo(
-    () =>
-      isCollapsible ? [collapsedHeight, expandedHeight] : [expandedHeight],
-    [isCollapsible, collapsedHeight, expandedHeight],
+    () => [collapsedHeight, expandedHeight],
+    [collapsedHeight, expandedHeight],
   );
 
   return (
     <View style={styles.frame}>
       <View style={styles.sheetArea}>
         <BottomSheet
-          index={isCollapsible && !isCollapsed ? 1 : 0}
+          index={isCollapsed ? 0 : 1}
           snapPoints={snapPoints}
           enableDynamicSizing={false}
+          enableContentPanningGesture={isCollapsible}
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
@@ -102,13 +112,22 @@ const useStyles = createStylesHook(colors => ({
     alignSelf: 'center',
     width: 36,
     height: 4,
-    marginBottom: spacing.xs,
     borderRadius: radii.pill,
     backgroundColor: colors.border,
   },
-  headerRow: { flexDirection: 'row', alignItems: 'center' },
+  headerRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+  },
   headerContent: { flex: 1 },
   toggle: { marginRight: -spacing.sm },
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
-  footer: { paddingHorizontal: spacing.lg, backgroundColor: colors.surface },
+  content: { paddingHorizontal: spacing.lg },
+  footer: {
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    backgroundColor: colors.surface,
+    // Softens the edge where scrolled content passes under the footer.
+    boxShadow: `0 -2px 3px ${colors.surface}`,
+  },
 }));

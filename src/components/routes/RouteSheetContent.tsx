@@ -35,7 +35,7 @@ export function RouteSheetContent({
 
   return (
     <>
-      <View style={styles.preamble} onLayout={sheet.handlePreambleLayout}>
+      <View onLayout={sheet.handlePreambleLayout}>
         {(start !== null || position === null) && (
           <StartField
             start={start}
@@ -51,7 +51,13 @@ export function RouteSheetContent({
         )}
         {hasRoutes && <RouteNote routes={routes} />}
         {status === 'needsStart' && (
-          <AppText color="foregroundMuted">{t('routes.needsStart')}</AppText>
+          <AppText
+            variant="caption"
+            color="foregroundMuted"
+            style={styles.needsStart}
+          >
+            {t('routes.needsStart')}
+          </AppText>
         )}
       </View>
       {hasRoutes && (
@@ -68,5 +74,5 @@ export function RouteSheetContent({
 }
 
 const styles = StyleSheet.create({
-  preamble: { gap: spacing.sm, paddingBottom: spacing.sm },
+  needsStart: { marginTop: spacing.xs, marginBottom: spacing.lg },
 });

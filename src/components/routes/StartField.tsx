@@ -71,7 +71,7 @@ export function StartField({
 }
 
 const useStyles = createStylesHook(colors => ({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.sm, marginBottom: spacing.sm },
   field: {
     flex: 1,
     flexDirection: 'row',

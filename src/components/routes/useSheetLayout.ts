@@ -1,19 +1,20 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useControllers } from '../../hooks/useControllers';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useLayoutHeight } from '../../hooks/useLayoutHeight';
 import { spacing } from '../../styles/tokens';
+import { ATTRIBUTION_HEIGHT } from '../map/SunMap';
 import { ROUTE_CARD_HEIGHT } from './RouteOptionCard';
 
 /** Heights at the default text size, which stand until the first layout. */
-const TYPICAL_HEADER_HEIGHT = 60;
-const TYPICAL_CONTENT_HEIGHT = 292;
-const TYPICAL_FOOTER_HEIGHT = 132;
+const TYPICAL_HEADER_HEIGHT = 56;
+const TYPICAL_CONTENT_HEIGHT = 298;
+const TYPICAL_FOOTER_HEIGHT = 136;
 
 /** Less map than this cannot show a route. */
 const MIN_MAP_HEIGHT = 160;
-/** On a shorter screen the sheet opens collapsed, and covers the map when expanded. */
-const MIN_TALL_SCREEN_HEIGHT = 740;
 
 interface Options {
   /** Height of the controls at the top of the screen, which the sheet never covers. */
@@ -37,8 +38,10 @@ function useInsetHeldOnGoalFlip(inset: number) {
 /** Measures the sheet's parts, and derives its two positions and what it leaves of the map. */
 export function useSheetLayout({ topInset, isCollapsible }: Options) {
   const screenHeight = useSafeAreaFrame().height;
-  const isTallScreen = screenHeight >= MIN_TALL_SCREEN_HEIGHT;
-  const [isCollapsed, setIsCollapsed] = useState(!isTallScreen);
+  // On a short screen the sheet opens collapsed, and leaves only the attribution when expanded.
+  const isShortScreen = useIsShortScreen();
+  const [prefersCollapsed, setPrefersCollapsed] = useState(isShortScreen);
+  const isCollapsed = isCollapsible && prefersCollapsed;
   const [headerHeight, handleHeaderLayout] = useLayoutHeight(
     TYPICAL_HEADER_HEIGHT,
   );
@@ -48,29 +51,29 @@ export function useSheetLayout({ topInset, isCollapsible }: Options) {
   const [footerHeight, handleFooterLayout] = useLayoutHeight(
     TYPICAL_FOOTER_HEIGHT,
   );
-  const [preambleHeight, handlePreambleLayout] = useLayoutHeight(spacing.sm);
+  const [preambleHeight, setPreambleHeight] = useState(0);
   const [cardHeight, handleTopCardLayout] = useLayoutHeight(ROUTE_CARD_HEIGHT);
 
   const availableHeight = screenHeight - topInset - footerHeight;
   const maxHeightWithMap = availableHeight - MIN_MAP_HEIGHT;
   const expandedHeight = Math.min(
     headerHeight + contentHeight,
-    isTallScreen ? maxHeightWithMap : availableHeight,
+    isShortScreen ? availableHeight - ATTRIBUTION_HEIGHT : maxHeightWithMap,
   );
   const oneCardHeight = headerHeight + preambleHeight + cardHeight + spacing.xs;
-  const collapsedHeight = isCollapsible
-    ? Math.min(oneCardHeight, expandedHeight)
-    : expandedHeight;
+  // The sheet tells its positions apart by their heights, so they must differ.
+  const collapsedHeight = Math.min(oneCardHeight, expandedHeight - 1);
   const sheetHeight = isCollapsed ? collapsedHeight : expandedHeight;
   const camera = useInsetHeldOnGoalFlip(
     footerHeight + Math.min(sheetHeight, maxHeightWithMap),
   );
 
   return {
+    isCollapsible,
     isCollapsed,
     setIsCollapsed(isNowCollapsed: boolean): void {
       if (isNowCollapsed !== isCollapsed) {
-        setIsCollapsed(isNowCollapsed);
+        setPrefersCollapsed(isNowCollapsed);
         camera.release();
       }
     },
@@ -83,7 +86,9 @@ export function useSheetLayout({ topInset, isCollapsible }: Options) {
     handleHeaderLayout,
     handleContentLayout,
     handleFooterLayout,
-    handlePreambleLayout,
+    // Unlike the other parts, the one above the cards can be empty.
+    handlePreambleLayout: (event: LayoutChangeEvent) =>
+      setPreambleHeight(event.nativeEvent.layout.height),
     handleTopCardLayout,
   };
 }

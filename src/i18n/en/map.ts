@@ -2,7 +2,7 @@ export const map = {
   search: 'Where to?',
   searchHint: 'Search, or touch and hold the map',
   goalLabel: 'Route goal',
-  dataCredit: '© OpenStreetMap contributors',
+  dataCredit: 'No street map · © OpenStreetMap',
   droppedPin: 'Dropped pin',
   recenter: 'Centre on my position',
   changeCity: 'Change city, now {{cityName}}',

@@ -50,7 +50,8 @@ export const routes = {
     useLocation: 'Start from my position',
     hint: 'Touch and hold the map to set your start',
   },
-  needsStart: 'Location is off. Search for a start, or touch and hold the map.',
+  needsStart:
+    'Location is off, so pick where you start. You’ll get directions, but the walk won’t be tracked.',
   progress: {
     locating: 'Finding your position…',
     loading: 'Loading streets and buildings…',
