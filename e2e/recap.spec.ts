@@ -29,6 +29,16 @@ test('shows the week’s minutes, streak, walks and weather', async ({
   await expect(page.getByText('Partly cloudy most often')).toBeVisible();
 });
 
+test('with motion on, a bar rises to its full height', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  await openScenario(page, 'sun-history');
+
+  await openTab(page, 'Recap');
+
+  const bar = page.getByLabel('Wednesday, 41 min of sun').locator('rect');
+  await expect(bar).toHaveAttribute('y', '0');
+});
+
 test('goes back a week and returns to this week', async ({ page }) => {
   await openScenario(page, 'sun-history');
   await openTab(page, 'Recap');

@@ -6,6 +6,7 @@ import {
   openTab,
   test,
 } from './support/preview';
+import { getRouteCards, planRoute } from './support/routes';
 
 test('acceptance 12: Delete all data returns the app to the empty state', async ({
   page,
@@ -18,10 +19,23 @@ test('acceptance 12: Delete all data returns the app to the empty state', async 
 
   await openTab(page, 'Settings');
   await getButton(page, 'Delete all data').tap();
-  await getButton(page, 'Delete everything').tap();
+  await getButton(page, 'Delete').tap();
 
   await expect(page.getByText('All your data has been deleted.')).toBeVisible();
   await expectEmptyApp(page);
+});
+
+test('the map plans routes again after Delete all data', async ({ page }) => {
+  await openScenario(page, 'empty');
+  await openTab(page, 'Settings');
+  await getButton(page, 'Delete all data').tap();
+  await getButton(page, 'Delete').tap();
+  await expect(page.getByText('All your data has been deleted.')).toBeVisible();
+
+  await openTab(page, 'Map');
+  await planRoute(page);
+
+  await expect(getRouteCards(page)).toHaveCount(3);
 });
 
 test('cancelling the deletion keeps the walks', async ({ page }) => {

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { ScenarioName } from '../../dev/scenarios/arrangeScenarios';
+import { DAY_MS } from '../../src/lib/time/durations';
 import { captureState } from '../support/captureState';
 import { openPremiumScreen, requestTrial } from '../support/premium';
 import { expect, getButton, openScenario } from '../support/preview';
@@ -24,6 +25,27 @@ for (const [stateName, scenarioName] of [
 ] as const) {
   captureState(`premium-${stateName}`, page => openPremium(page, scenarioName));
 }
+
+captureState(
+  'premium-monthly',
+  async page => {
+    await openPremium(page, 'empty');
+    await page.getByRole('radio', { name: 'Monthly' }).tap();
+  },
+  { isMainScreen: true },
+);
+
+captureState('premium-unverified', async page => {
+  await openScenario(page, 'premium', 'offline');
+  await openPremiumScreen(page);
+  await page.evaluate(
+    durationMs => window.preview.clock.advanceBy(durationMs),
+    7 * DAY_MS,
+  );
+  await expect(
+    page.getByText('We couldn’t confirm your subscription'),
+  ).toBeVisible();
+});
 
 captureState('premium-loading', async page => {
   await openScenario(page, 'empty');

@@ -23,11 +23,15 @@ captureState('recap-shade', page =>
 
 captureState('recap-overcast', page => openRecap(page, 'overcast-history'));
 
-captureState('recap-past-week', async page => {
-  await openRecap(page, 'sun-history');
-  await getButton(page, 'Previous week').tap();
-  await page.getByText(/joins your sun streak/).scrollIntoViewIfNeeded();
-});
+captureState(
+  'recap-past-week',
+  async page => {
+    await openRecap(page, 'sun-history');
+    await getButton(page, 'Previous week').tap();
+    await page.getByText(/joins your sun streak/).scrollIntoViewIfNeeded();
+  },
+  { isMainScreen: true },
+);
 
 captureState('recap-past-week-empty', async page => {
   await openRecap(page, 'sun-history');

@@ -34,6 +34,9 @@ captureState(
     await page.getByRole('radio', { name: 'Blossom' }).tap();
     await page.getByRole('radio', { name: 'Cat' }).tap();
     await page.getByRole('switch').tap();
+    await page
+      .getByText('Theme', { exact: true })
+      .evaluate(label => label.scrollIntoView());
   },
   { isMainScreen: true },
 );
@@ -77,7 +80,7 @@ captureState(
 captureState('settings-deleted', async page => {
   await openSettings(page, 'sun-history');
   await tapRow(page, 'Delete all data', 'Delete all data?');
-  await getButton(page, 'Delete everything').tap();
+  await getButton(page, 'Delete').tap();
   await expect(page.getByText('All your data has been deleted.')).toBeVisible();
 });
 

@@ -13,7 +13,10 @@ export type PurchaseResult =
   | { status: 'cancelled' }
   | { status: 'refused' };
 
-/** Every method rejects with a ServiceError when the store is unavailable. */
+/**
+ * Every method rejects with a ServiceError when the store is unavailable. Each
+ * Entitlement has `lastVerifiedAt` set to the time of the store's answer.
+ */
 export interface Billing {
   getProducts(): Promise<Product[]>;
   /** Shows the store's purchase sheet and resolves when it closes. */

@@ -12,6 +12,7 @@ import {
   startControllers,
 } from '../../support/testServices';
 import { waitForPendingWork } from '../../support/waitForPendingWork';
+import { arrangeWalk } from '../../support/walks';
 
 const PRIVATE_PLACE_NAME = 'Grandma’s house';
 
@@ -67,6 +68,17 @@ test('leaves no row in any table', async () => {
 
   await deleteAllData();
 
+  expect(await listTablesWithRows(services)).toEqual([]);
+});
+
+test('stops an active walk, whose later fixes and tiles are not stored', async () => {
+  const { services, controllers, getWalk, walkFor } = await arrangeWalk();
+  await walkFor(180);
+
+  await controllers.dataDeletion.deleteAllData();
+  await walkFor(60);
+
+  expect(getWalk()).toBeNull();
   expect(await listTablesWithRows(services)).toEqual([]);
 });
 

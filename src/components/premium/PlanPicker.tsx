@@ -66,7 +66,7 @@ export function PlanPicker({
   );
 }
 
-/** Holds the picker's place while the prices load. */
+/** Reserves the picker's space while the prices load. */
 export function PlanPickerSkeleton() {
   const styles = useStyles();
   return (

@@ -9,7 +9,7 @@ import { SPECIES_CATALOG } from '../../lib/island/species';
 import { createStylesHook } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
 import { PetPortrait } from '../art/PetPortrait';
-import { PlantPortrait } from '../art/PlantPortrait';
+import { PlantTile } from '../art/PlantTile';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { ThemePreview } from './ThemePreview';
@@ -49,13 +49,12 @@ export function PremiumBenefits() {
     <Card style={styles.card}>
       <BenefitRow benefit="plants" count={PREMIUM_SPECIES.length}>
         {FEATURED_SPECIES_IDS.map(id => (
-          <View key={id} style={styles.preview}>
-            <PlantPortrait
-              speciesId={id}
-              stage="blooming"
-              size={PREVIEW_SIZE - 4}
-            />
-          </View>
+          <PlantTile
+            key={id}
+            speciesId={id}
+            stage="blooming"
+            size={PREVIEW_SIZE}
+          />
         ))}
       </BenefitRow>
       <BenefitRow benefit="themes" count={PREMIUM_THEME_IDS.length}>

@@ -15,7 +15,7 @@ import { SvgDrawing } from '../art/SvgDrawing';
 import { SkyBackdrop } from './SkyBackdrop';
 import { createThemeIslet } from './themeIslet';
 
-const VIEW_BOX: Box = { x: 0, y: 0, width: 358, height: 200 };
+const VIEW_BOX: Box = { x: 0, y: -6, width: 358, height: 204 };
 const MAX_DRAWING_WIDTH = 420;
 
 const HALO: Drawing = [92, 72, 52].map(radius =>

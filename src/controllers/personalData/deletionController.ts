@@ -52,7 +52,7 @@ export function createDeletionController({
     );
   }
 
-  /** Every step can be repeated, so calling it again after a failure finishes the job. */
+  /** Every step is idempotent, so a second call completes a deletion that failed. */
   async function deleteAllData(): Promise<void> {
     for (const controller of resettables) {
       await controller.reset();

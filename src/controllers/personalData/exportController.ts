@@ -95,5 +95,3 @@ export function createExportController({
     },
   };
 }
-
-export type ExportController = ReturnType<typeof createExportController>;

@@ -107,7 +107,7 @@ export function createRecapController({
     store,
     reload,
     showCurrentWeek: () => selectWeek(null),
-    /** Shows the week before (-1) or after (1) the one on show. */
+    /** Shows the week before (-1) or after (1) the displayed one. */
     async showAdjacentWeek(direction: -1 | 1): Promise<void> {
       const { page } = store.getState();
       if (page !== null) {
@@ -122,5 +122,3 @@ export function createRecapController({
     },
   };
 }
-
-export type RecapController = ReturnType<typeof createRecapController>;

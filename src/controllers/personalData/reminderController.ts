@@ -25,7 +25,7 @@ interface Dependencies {
   settings: SettingsController;
 }
 
-/** Keeps the system's one scheduled quiet-pet reminder in step with the walks. */
+/** Keeps the system's one scheduled quiet-pet reminder synchronised with the walks. */
 export function createReminderController({
   appLifecycle,
   clock,

@@ -13,7 +13,7 @@ import {
 } from '../../storage/entitlementRepository';
 import type { DeviceStatusController } from '../core/deviceStatusController';
 
-export interface EntitlementState {
+interface EntitlementState {
   /** The store's latest answer, which may be out of date. */
   entitlement: Entitlement;
   isPremium: boolean;

@@ -44,7 +44,7 @@ export const settings = {
     confirmTitle: 'Delete all data?',
     confirmBody:
       'Your walks, plants, rays and settings will be removed from this phone, and a walk in progress will stop. This can’t be undone.\n\nIt does not cancel a subscription.',
-    confirm: 'Delete everything',
+    confirm: 'Delete',
   },
   privacy: {
     title: 'Privacy',

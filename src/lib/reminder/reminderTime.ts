@@ -26,7 +26,7 @@ interface ReminderInput {
 /**
  * Returns when to deliver the quiet-pet reminder. The delay counts from the last
  * walk, or from `enabledAt` if the pet was already quiet by then. Returns null once
- * the delay has passed, so that one quiet spell is never scheduled a second time.
+ * the delay has passed, so that a delivered reminder is never scheduled again.
  */
 export function getReminderTimeMs({
   nowMs,
