@@ -2,6 +2,7 @@ import { SECOND_MS } from '../../src/lib/time/durations';
 import { toLocalDate } from '../../src/lib/time/localDate';
 import type { Walk } from '../../src/lib/walk/walk';
 import { generateUuid } from '../../src/storage/generateUuid';
+import { updateStreakStarts } from '../../src/storage/streakRepository';
 import { insertWalk } from '../../src/storage/walkRepository';
 import type { FakeServices } from '../fakes/createFakeServices';
 
@@ -31,5 +32,6 @@ export async function storeCompletedWalk(
     ...fields,
   };
   await insertWalk(database, walk);
+  await updateStreakStarts(database, walk.localDate);
   return walk;
 }

@@ -1,4 +1,3 @@
-import { STREAK_MIN_SUN_SECONDS } from '../lib/recap/streak';
 import type { LocalDate } from '../lib/time/localDate';
 import type { Walk } from '../lib/walk/walk';
 import type { SqlExecutor } from '../services/Database';
@@ -15,26 +14,6 @@ export function listWalksBetween(
      ORDER BY localDate, startedAt`,
     [firstDate, lastDate],
   );
-}
-
-/** Returns the length of the streak that ends the day before `date`. It reads no older walk. */
-export async function countStreakDaysBefore(
-  executor: SqlExecutor,
-  date: LocalDate,
-): Promise<number> {
-  const [{ dayCount }] = await executor.execute<{ dayCount: number }>(
-    `WITH RECURSIVE visited (day) AS (
-       SELECT date(?, '-1 day')
-       UNION ALL
-       SELECT date(day, '-1 day') FROM visited WHERE EXISTS (
-         SELECT 1 FROM walks
-         WHERE status = 'completed' AND localDate = day AND sunSeconds >= ?
-       )
-     )
-     SELECT count(*) - 1 AS dayCount FROM visited`,
-    [date, STREAK_MIN_SUN_SECONDS],
-  );
-  return dayCount;
 }
 
 interface DateRange {

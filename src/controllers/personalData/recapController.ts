@@ -9,10 +9,10 @@ import { summarizeWeek, type WeekRecap } from '../../lib/recap/weekRecap';
 import { toLocalDate, type LocalDate } from '../../lib/time/localDate';
 import type { Database } from '../../services/Database';
 import {
-  countStreakDaysBefore,
   listWalksBetween,
   readWalkDateRange,
 } from '../../storage/recapRepository';
+import { countStreakDaysBefore } from '../../storage/streakRepository';
 import type { DeviceStatusController } from '../core/deviceStatusController';
 import type { ProgressController } from '../core/progressController';
 
