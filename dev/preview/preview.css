@@ -111,3 +111,8 @@ body > div:not(#root) > * {
   font: inherit;
   cursor: pointer;
 }
+
+/* A paging scroll view moves one page per swipe on a phone. */
+.phone * {
+  scroll-snap-stop: always;
+}
