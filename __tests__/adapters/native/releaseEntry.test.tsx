@@ -52,6 +52,8 @@ const POSITION = {
   timestamp: MIDSUMMER_NOON_MS,
 } as GeolocationResponse;
 
+// Shadows load only in daylight. Fake timers would stall the SQLite driver's queue.
+jest.spyOn(Date, 'now').mockReturnValue(MIDSUMMER_NOON_MS);
 const fetchSpy = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error());
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 require('../../../index');
@@ -80,13 +82,11 @@ function findText(text: string) {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers({ now: MIDSUMMER_NOON_MS, advanceTimers: true });
   await keyValueStore.clear();
   check.mockResolvedValue('denied');
   request.mockResolvedValue('granted');
   checkLocationAccuracy.mockResolvedValue('full');
 });
-afterEach(() => jest.useRealTimers());
 
 test('registers the component that the native projects render', () => {
   expect(registeredName).toBe(appName);
