@@ -7,7 +7,7 @@ import { getSunOnArrival } from './scoring';
 import type { Link } from './sidewalkLinks';
 import type { Trip } from './trip';
 
-const SAMPLE_SPACING_M = 10;
+const SAMPLE_SPACING_M = 14;
 /** The sun moves a quarter of a degree while the walker covers this distance. */
 const SUN_UPDATE_DISTANCE_M = 80;
 /** For the shortest route: metres of detour that avoiding one crossing is worth. */

@@ -5,7 +5,7 @@ import { getLengthM } from './polyline';
 import type { StreetSide } from './routeOption';
 import type { StreetEdge } from './streetGraph';
 
-const PROBE_SPACING_M = 10;
+const PROBE_SPACING_M = 12;
 /** The gap kept between a sidewalk's line and a wall. */
 const WALL_CLEARANCE_M = 0.5;
 const NARROWING_STEP_M = 1;

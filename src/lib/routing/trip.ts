@@ -7,8 +7,8 @@ export const MIN_TRIP_DISTANCE_M = 30;
 export const MAX_TRIP_DISTANCE_M = 5000;
 const MIN_CORRIDOR_RADIUS_M = 300;
 export const MAX_CORRIDOR_RADIUS_M = 600;
-/** Even a detour rarely strays further from the straight line than half its length. */
-const CORRIDOR_RADIUS_RATIO = 0.5;
+/** Even a detour rarely strays further from the straight line than this share of its length. */
+const CORRIDOR_RADIUS_RATIO = 0.4;
 
 export interface Trip {
   origin: LatLon;
