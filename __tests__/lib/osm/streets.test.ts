@@ -1,6 +1,11 @@
 import type { OsmTags } from '../../../src/lib/osm/elements';
 import { parseStreetWays } from '../../../src/lib/osm/streets';
-import { createStreet, getNodeId } from '../../support/planarStreets';
+import {
+  createFootway,
+  createStreet,
+  getNodeId,
+  toPlanar,
+} from '../../support/planarStreets';
 
 function parseWay(tags: OsmTags) {
   return parseStreetWays([createStreet('0,0 100,0', tags)])[0];
@@ -97,4 +102,25 @@ test('drops a way whose geometry does not match its nodes', () => {
   expect(
     parseStreetWays([{ ...way, geometry: way.geometry.slice(1) }]),
   ).toEqual([]);
+});
+
+test.each(['0,0 100,0 100,100 0,100 0,0', '0,0 0,100 100,100 100,0 0,0'])(
+  'moves the outline %s of a square off the walls around it',
+  outline => {
+    const [square] = parseStreetWays([createFootway(outline, { area: 'yes' })]);
+
+    expect(toPlanar(square.positions[0])).toEqual([
+      expect.closeTo(1.5),
+      expect.closeTo(1.5),
+    ]);
+  },
+);
+
+test('keeps a path joined to the moved outline of a square', () => {
+  const [square, path] = parseStreetWays([
+    createFootway('0,0 100,0 100,100 0,100 0,0', { area: 'yes' }),
+    createFootway('0,0 -50,-50'),
+  ]);
+
+  expect(path.positions[0]).toEqual(square.positions[0]);
 });

@@ -1,5 +1,6 @@
 import type { LatLon } from '../geo/coordinates';
 import type { OsmElement, OsmWay } from './elements';
+import { insetAreaOutlines } from './streetsAreas';
 import {
   getSidewalkOffsetM,
   getSidewalks,
@@ -37,6 +38,10 @@ function hasCompleteGeometry({ nodes, geometry }: OsmWay): boolean {
   );
 }
 
+function isArea({ nodes, tags }: OsmWay): boolean {
+  return tags?.area === 'yes' && nodes[0] === nodes[nodes.length - 1];
+}
+
 /** Returns the walkable ways among `elements`. `highway=crossing` nodes are optional. */
 export function parseStreetWays(elements: readonly OsmElement[]): StreetWay[] {
   const crossingNodeIds = new Set(
@@ -46,25 +51,25 @@ export function parseStreetWays(elements: readonly OsmElement[]): StreetWay[] {
       )
       .map(node => node.id),
   );
-  return elements.flatMap(element => {
-    const tags = element.tags ?? {};
-    if (
-      element.type !== 'way' ||
-      !isWalkable(tags) ||
-      !hasCompleteGeometry(element)
-    ) {
-      return [];
-    }
-    return {
-      id: element.id,
-      nodeIds: element.nodes,
-      positions: element.geometry.map(({ lat, lon }): LatLon => [lat, lon]),
-      crossingNodeIds: element.nodes.filter(id => crossingNodeIds.has(id)),
+  const osmWays = elements.filter(
+    (element): element is OsmWay =>
+      element.type === 'way' &&
+      isWalkable(element.tags ?? {}) &&
+      hasCompleteGeometry(element),
+  );
+  const ways = osmWays.map(
+    ({ id, nodes, geometry, tags = {} }): StreetWay => ({
+      id,
+      nodeIds: nodes,
+      positions: geometry.map(({ lat, lon }): LatLon => [lat, lon]),
+      crossingNodeIds: nodes.filter(nodeId => crossingNodeIds.has(nodeId)),
       name: tags.name?.trim() || null,
       sidewalks: getSidewalks(tags),
       sidewalkOffsetM: getSidewalkOffsetM(tags),
       isCovered: isCovered(tags),
       isAvoided: isAvoided(tags),
-    };
-  });
+    }),
+  );
+  const areas = ways.filter((_way, index) => isArea(osmWays[index]));
+  return insetAreaOutlines(ways, areas);
 }
