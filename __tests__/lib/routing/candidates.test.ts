@@ -77,6 +77,19 @@ describe('search', () => {
     expect(formatPoints(sunniest)).toBe('0,0 200,0 200,40 500,40 500,0');
   });
 
+  test('does not take stairs to save 5 m', async () => {
+    const elements = [
+      createFootway('0,0 200,0'),
+      createFootway('200,0 250,0', { highway: 'steps' }),
+      createFootway('200,0 225,11 250,0'),
+      createFootway('250,0 500,0'),
+    ];
+
+    const [shortest] = await findPaths(elements, EASTWARD);
+
+    expect(formatPoints(shortest)).toContain('225,11');
+  });
+
   test('counts a tunnel as shade', async () => {
     const cards = await findCards(
       [DIRECT_PATH, createDetour(30, { tunnel: 'yes' })],

@@ -26,6 +26,7 @@ export interface StreetWay {
   isCovered: boolean;
   /** Used only where no reasonable alternative exists. */
   isAvoided: boolean;
+  isStairs: boolean;
 }
 
 function hasCompleteGeometry({ nodes, geometry }: OsmWay): boolean {
@@ -68,6 +69,7 @@ export function parseStreetWays(elements: readonly OsmElement[]): StreetWay[] {
       sidewalkOffsetM: getSidewalkOffsetM(tags),
       isCovered: isCovered(tags),
       isAvoided: isAvoided(tags),
+      isStairs: tags.highway === 'steps',
     }),
   );
   const areas = ways.filter((_way, index) => isArea(osmWays[index]));

@@ -30,13 +30,22 @@ function getCoveredRanges({ traversals }: RouteLine): DistanceRange[] {
     .map(({ startM, endM }) => ({ startM, endM }));
 }
 
-function toRoutePath(line: RouteLine, network: TripNetwork): RoutePath {
-  return {
-    geometry: line.points.map(network.projection.toLatLon),
-    distanceM: line.distanceM,
-    steps: buildSteps(line, network.namedEdges),
-    coveredRanges: getCoveredRanges(line),
-  };
+async function toRoutePaths(
+  lines: readonly (RouteLine | null)[],
+  { namedEdges, projection }: TripNetwork,
+  yieldIfDue: () => Promise<void>,
+): Promise<RoutePath[]> {
+  const paths: RoutePath[] = [];
+  for (const line of lines.filter(candidate => candidate !== null)) {
+    await yieldIfDue();
+    paths.push({
+      geometry: line.points.map(projection.toLatLon),
+      distanceM: line.distanceM,
+      steps: buildSteps(line, namedEdges),
+      coveredRanges: getCoveredRanges(line),
+    });
+  }
+  return paths;
 }
 
 function createShortestQuery(
@@ -112,16 +121,14 @@ export async function searchCandidatePaths(
     isDaylight(getSunOnArrival(trip.origin, trip.departureAt, distanceM)),
   );
   if (!hasDaylight) {
-    return [toRoutePath(shortest, network)];
+    return toRoutePaths([shortest], network, yieldIfDue);
   }
   let sunniest = await searchGoalLine('sun');
   const shadiest = await searchGoalLine('shade');
   if (sunniest !== null && sunniest.distanceM > maxDistanceM) {
     sunniest = await searchGoalLine('sun');
   }
-  return [shortest, sunniest, shadiest].flatMap(line =>
-    line === null ? [] : toRoutePath(line, network),
-  );
+  return toRoutePaths([shortest, sunniest, shadiest], network, yieldIfDue);
 }
 
 /** Returns the shortest path past `via`, or no path. */
@@ -142,5 +149,5 @@ export async function searchViaPaths(
     link.isCrossing || edges.has(link.edge) ? getLengthCost(link) : Infinity,
   );
   const line = await searchLine(query, Infinity, network, yieldIfDue);
-  return line === null ? [] : [toRoutePath(line, network)];
+  return toRoutePaths([line], network, yieldIfDue);
 }

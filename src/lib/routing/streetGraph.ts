@@ -77,6 +77,7 @@ export async function buildStreetGraph(
   yieldIfDue: () => Promise<void>,
 ): Promise<StreetGraph> {
   const graph: StreetGraph = { junctions: [], edges: [] };
+  await yieldIfDue();
   const sharedNodeIds = findSharedNodeIds(ways);
   const junctionsByNodeId = new Map<number, Junction>();
 

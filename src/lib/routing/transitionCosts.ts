@@ -5,6 +5,8 @@ import type { Corner, Link } from './sidewalkLinks';
 const TURN_COST_M = 1;
 /** In metres, for crossing the street being walked. It keeps a path from zigzagging. */
 const SIDE_CHANGE_COST_M = 12;
+/** In metres, for a flight of stairs. It keeps a path from dipping into every underpass. */
+const STAIRS_COST_M = 8;
 
 /** How a path arrives at a corner. */
 export interface PathEnd {
@@ -32,5 +34,10 @@ export function getTransitionCost(
   const changesSide =
     next.isCrossing &&
     (nextWay === way || (nextWay.name !== null && nextWay.name === way?.name));
-  return TURN_COST_M * (1 - cosine) + (changesSide ? SIDE_CHANGE_COST_M : 0);
+  const entersStairs = nextWay.isStairs && !way?.isStairs;
+  return (
+    TURN_COST_M * (1 - cosine) +
+    (changesSide ? SIDE_CHANGE_COST_M : 0) +
+    (entersStairs ? STAIRS_COST_M : 0)
+  );
 }

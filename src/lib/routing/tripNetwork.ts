@@ -28,6 +28,7 @@ export async function buildTripNetwork(
   );
   await yieldIfDue();
   const { start, end } = snapTripEnds(graph, origin, destination);
+  await yieldIfDue();
   const treeToEnd = await buildPathTree(graph, end, containsEdge, yieldIfDue);
   if (treeToEnd.lengthsM[start.index] === Infinity) {
     throw new RoutingError(
