@@ -1,5 +1,4 @@
-import type { ControllerServices, CoreControllers } from '../createControllers';
-import type { EntitlementController } from '../premium/entitlementController';
+import type { CoreDependencies } from '../core/createCoreControllers';
 import {
   createDeletionController,
   type Resettable,
@@ -20,15 +19,10 @@ const RESETTABLE_NAMES = [
   'island',
 ] as const;
 
-type Dependencies = ControllerServices &
-  CoreControllers &
-  Record<(typeof RESETTABLE_NAMES)[number], Resettable> & {
-    entitlement: EntitlementController;
-  };
+type Dependencies = CoreDependencies &
+  Record<(typeof RESETTABLE_NAMES)[number], Resettable>;
 
-export async function createPersonalDataControllers(
-  dependencies: Dependencies,
-) {
+export function createPersonalDataControllers(dependencies: Dependencies) {
   const recap = createRecapController(dependencies);
   const reminder = createReminderController(dependencies);
   const dataExport = createExportController(dependencies);

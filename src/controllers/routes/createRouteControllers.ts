@@ -4,7 +4,7 @@ import { createRoutePlanner } from './routePlanner';
 type Dependencies = Parameters<typeof createRouteFinder>[0] &
   Omit<Parameters<typeof createRoutePlanner>[0], 'routeFinder'>;
 
-export async function createRouteControllers(dependencies: Dependencies) {
+export function createRouteControllers(dependencies: Dependencies) {
   const routeFinder = createRouteFinder(dependencies);
   return {
     routeFinder,

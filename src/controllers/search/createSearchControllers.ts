@@ -1,11 +1,9 @@
-import type { ControllerServices, CoreControllers } from '../createControllers';
+import type { CoreDependencies } from '../core/createCoreControllers';
 import { createCurrentWeather } from './currentWeather';
 import { createPlaceSearch } from './placeSearch';
 import { createRecentDestinations } from './recentDestinations';
 
-export async function createSearchControllers(
-  dependencies: ControllerServices & CoreControllers,
-) {
+export async function createSearchControllers(dependencies: CoreDependencies) {
   return {
     currentWeather: createCurrentWeather(dependencies),
     placeSearch: createPlaceSearch(dependencies),

@@ -18,7 +18,7 @@ interface Dependencies {
   streets: Streets;
 }
 
-export async function createTileControllers(dependencies: Dependencies) {
+export function createTileControllers(dependencies: Dependencies) {
   const timeSlicer = createTimeSlicer(dependencies.appLifecycle);
   const tileLoader = createTileLoader({ ...dependencies, timeSlicer });
   const shadowLayer = createShadowLayer({
