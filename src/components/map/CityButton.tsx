@@ -5,6 +5,7 @@ import { createStylesHook, useTheme } from '../../styles/theme';
 import { FLOATING_SHADOW, radii, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
+import { ATTRIBUTION_HEIGHT } from './SunMap';
 
 interface Props {
   cityName: string;
@@ -35,7 +36,8 @@ const useStyles = createStylesHook(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    maxWidth: '48%',
+    maxWidth: '70%',
+    marginBottom: ATTRIBUTION_HEIGHT - spacing.sm,
     paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,

@@ -46,6 +46,12 @@ export function HomeMap({
   const [cardHeight, handleCardLayout] = useLayoutHeight(TYPICAL_CARD_HEIGHT);
   const isAccurate = access === 'precise' && fix !== null && isAccurateFix(fix);
 
+  function changeCity(): void {
+    // Following resumes, so that the camera moves to the new city.
+    recenter();
+    onChangeCity();
+  }
+
   return (
     <View style={StyleSheet.absoluteFill}>
       <SunMap
@@ -63,13 +69,7 @@ export function HomeMap({
       <View style={styles.bottom}>
         <View style={styles.buttons}>
           {position === null && cityName !== undefined ? (
-            <CityButton
-              cityName={cityName}
-              onPress={() => {
-                recenter();
-                onChangeCity();
-              }}
-            />
+            <CityButton cityName={cityName} onPress={changeCity} />
           ) : (
             <IconButton
               isFloating

@@ -71,30 +71,28 @@ export function SunStatusCard({ center, position }: Props) {
 
   return (
     <Card isFloating style={styles.card}>
-      <SunArc fraction={getElapsedFraction(period, minuteMs)} sky={sky} />
-      <View style={styles.text}>
-        <AppText variant="bodyStrong">{title}</AppText>
-        <AppText variant="caption" color="foregroundMuted">
-          {formatSunCourse(period, sun)}
-        </AppText>
-        {sky === 'overcast' && (
-          <View style={styles.credit}>
-            <WeatherCredit />
-          </View>
-        )}
+      <View style={styles.row}>
+        <SunArc fraction={getElapsedFraction(period, minuteMs)} sky={sky} />
+        <View style={styles.text}>
+          <AppText variant="bodyStrong">{title}</AppText>
+          <AppText variant="caption" color="foregroundMuted">
+            {formatSunCourse(period, sun)}
+          </AppText>
+        </View>
       </View>
+      {sky === 'overcast' && (
+        <View style={styles.credit}>
+          <WeatherCredit />
+        </View>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-    paddingHorizontal: spacing.md,
-  },
+  card: { padding: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
-  credit: { alignSelf: 'flex-start', marginVertical: -spacing.md },
+  // The link's touch target is taller than its line of text.
+  credit: { marginTop: -spacing.sm, marginBottom: -spacing.lg },
 });

@@ -1,6 +1,6 @@
 export const map = {
   search: 'Where to?',
-  searchHint: 'Search, or touch and hold the map',
+  searchHint: 'Search, or long-press the map',
   goalLabel: 'Route goal',
   dataCredit: 'No street map · © OpenStreetMap',
   droppedPin: 'Dropped pin',
