@@ -29,7 +29,9 @@ async function walkInScenario(
 }
 
 function expectText(page: Page, text: string | RegExp): Promise<void> {
-  return expect(page.getByText(text).first()).toBeVisible();
+  return expect(
+    page.getByText(text).filter({ visible: true }).first(),
+  ).toBeVisible();
 }
 
 captureState(
@@ -138,6 +140,7 @@ captureState('walk-resume', async page => {
   await walkInScenario(page, 250);
   await page.evaluate(() => window.preview.restartApp());
   await expectText(page, 'Pick up your walk?');
+  await expect(page.getByLabel('Your position').last()).toBeVisible();
 });
 
 captureState('walk-start-approximate', async page => {

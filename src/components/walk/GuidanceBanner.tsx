@@ -26,6 +26,12 @@ import { MANEUVER_ICONS } from '../routes/stepPresentation';
 /** Within this distance of a turn, the side after it matters more than the current one. */
 const NEXT_SIDE_DISTANCE_M = 40;
 
+const TEXT_VARIANTS = {
+  turn: { title: 'title', body: 'bodyStrong' },
+  message: { title: 'heading', body: 'body' },
+  compact: { title: 'heading', body: 'captionStrong' },
+} as const;
+
 interface Props {
   walk: ActiveWalk;
   isCompact: boolean;
@@ -49,7 +55,11 @@ function getContent({ guidance, destination }: ActiveWalk, units: UnitSystem) {
     case 'offRoute':
       return {
         Icon: Signpost,
-        title: i18n.t('walk.offRoute.title'),
+        title: i18n.t(
+          guidance.progressM > 0
+            ? 'walk.offRoute.title'
+            : 'walk.offRoute.beforeStartTitle',
+        ),
         body: i18n.t('walk.offRoute.body'),
       };
     case 'onRoute':
@@ -66,19 +76,17 @@ function BannerCard({ walk, isCompact }: Props) {
   const { colors } = useTheme();
   const styles = useStyles();
   const { Icon, title, body, side } = getContent(walk, useUnits());
-  const hasLargeTitle = walk.guidance.status === 'onRoute' && !isCompact;
+  const variants = isCompact
+    ? TEXT_VARIANTS.compact
+    : TEXT_VARIANTS[walk.guidance.status === 'onRoute' ? 'turn' : 'message'];
   return (
     <View style={[styles.card, isCompact && styles.compactCard]}>
       <Icon size={isCompact ? 32 : 44} color={colors.foreground} />
       <View style={styles.text}>
-        <AppText role="heading" variant={hasLargeTitle ? 'title' : 'heading'}>
+        <AppText role="heading" variant={variants.title}>
           {title}
         </AppText>
-        <AppText
-          aria-live="polite"
-          variant={isCompact ? 'captionStrong' : 'bodyStrong'}
-          numberOfLines={2}
-        >
+        <AppText aria-live="polite" variant={variants.body} numberOfLines={2}>
           {body}
         </AppText>
         {side && (

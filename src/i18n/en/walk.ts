@@ -43,7 +43,8 @@ export const walk = {
   },
   offRoute: {
     title: 'You’re off the route',
-    body: 'That’s fine. Your walk still counts.',
+    beforeStartTitle: 'Head to the route',
+    body: 'Your walk still counts.',
     prompt: 'Carry on from here?',
     action: 'New route',
     searching: 'Finding a new route…',
@@ -109,7 +110,7 @@ export const walk = {
   },
   paused: {
     title: 'Your walk paused for {{duration}}',
-    body: 'Your phone didn’t track it in the background. Keep the app open to earn every minute.',
+    body: 'Your phone didn’t track it. Keep the app open to earn rays.',
     underAMinute: 'under a minute',
   },
   unsaved: {
