@@ -1,6 +1,5 @@
 import { PALETTES, type Palette } from '../../src/styles/palettes';
-
-const MIN_TEXT_CONTRAST = 4.5;
+import { getContrast, MIN_TEXT_CONTRAST } from '../support/contrast';
 
 type ColorName = keyof Palette;
 
@@ -25,20 +24,6 @@ const FILLS_BY_TEXT: [ColorName, ColorName[]][] = [
   ['onSun', ['sun']],
   ['onShade', ['shade']],
 ];
-
-/** Returns the WCAG 2 relative luminance of a #RRGGBB colour. */
-function getLuminance(color: string): number {
-  const [red, green, blue] = [1, 3, 5].map(index => {
-    const value = parseInt(color.slice(index, index + 2), 16) / 255;
-    return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
-  });
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
-}
-
-function getContrast(firstColor: string, secondColor: string): number {
-  const luminances = [firstColor, secondColor].map(getLuminance);
-  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
-}
 
 const NAMED_PALETTES = Object.entries(PALETTES).flatMap(([themeId, schemes]) =>
   Object.entries(schemes).map(

@@ -20,7 +20,7 @@ export const island = {
   },
   fullPlots: { long: 'Island full', short: 'Full' },
   empty: {
-    firstWalk: 'Take a walk to earn rays for a seed.',
+    firstWalk: 'Walk to earn rays for a seed.',
     findRoute: 'Find a route',
     needsLocation: 'Earning rays needs your location.',
     allowLocation: 'Allow location',
@@ -58,7 +58,7 @@ export const island = {
     move: 'Move',
     remove: 'Remove',
   },
-  moving: 'Tap a plot to move {{name}}. Two plants swap places.',
+  moving: 'Tap a plot to move or swap {{name}}.',
   removal: {
     title: 'Remove {{name}}?',
     body: 'Its plot will be empty again. You won’t get its rays back.',

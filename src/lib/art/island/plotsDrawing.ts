@@ -20,8 +20,8 @@ export function createPlotsDrawing(
       traceEllipse([x, y + offsetY], 17 - inset, 8.5 - inset),
     );
   return [
-    createFill(darkenColor(grass, 0.34), ...traceBeds(empty, 0, 0)),
-    createFill(darkenColor(grass, 0.17), ...traceBeds(empty, 0.9, 0.8)),
+    createFill(darkenColor(grass, 0.44), ...traceBeds(empty, 0, 0)),
+    createFill(darkenColor(grass, 0.25), ...traceBeds(empty, 0.9, 0.8)),
     setOpacity(
       0.9,
       createStroke(

@@ -12,7 +12,7 @@ import type { IslandPalette, SkyPhase } from './islandPalettes';
 
 const DUSK_ELEVATION_DEG = 8;
 const OVERCAST_COLORS = { light: '#C0C7D4', dark: '#4E5670' };
-const LIGHT_COLORS = { day: WHITE, dusk: '#FFEADF', night: '#769CDE' };
+const LIGHT_COLORS = { day: WHITE, dusk: '#FFEADF', night: '#6484CC' };
 
 export interface Sky {
   phase: SkyPhase;
@@ -68,7 +68,7 @@ export function getSky(
       isDark ? whiteFraction : 0.85,
     ),
     lightColor: LIGHT_COLORS[phase],
-    plantLightColor: mixColors(LIGHT_COLORS[phase], WHITE, 0.55),
+    plantLightColor: mixColors(LIGHT_COLORS[phase], WHITE, 0.8),
   };
 }
 
@@ -154,7 +154,7 @@ export function createAurora(width: number): Drawing {
       ...[70, 58, 46, 34, 22, 10].map(strokeWidth =>
         createGroup(
           { y: -strokeWidth * 0.4 },
-          setOpacity(0.07, createStroke(color, strokeWidth, ribbon)),
+          setOpacity(0.1, createStroke(color, strokeWidth, ribbon)),
         ),
       ),
     ),
