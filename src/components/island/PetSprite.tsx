@@ -154,7 +154,7 @@ export function PetSprite({
         )}
         {isReacting && (
           <Burst
-            origin={[0, -66]}
+            origin={[-10, -92]}
             particle={HEART}
             progress={reactionProgress}
           />

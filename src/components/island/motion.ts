@@ -45,10 +45,10 @@ export function getPetTravel(
 ): { x: number; facing: number } {
   'worklet';
   const lapS = periodS * LAP_PERIOD_COUNT;
-  const leftwardSpeed = getWave(timeS, lapS, 0.25);
+  const isHeadingRight = travel > 0 && getWave(timeS, lapS, 0.25) < 0;
   return {
     x: -travel * getWave(timeS, lapS),
-    facing: travel === 0 ? 1 : Math.max(-1, Math.min(1, leftwardSpeed * 12)),
+    facing: isHeadingRight ? -1 : 1,
   };
 }
 

@@ -32,9 +32,12 @@ export function usePlanting(): Planting {
   const burstProgress = useSharedValue(0);
 
   useEffect(() => {
+    if (plotIndex === null) {
+      return;
+    }
     dropProgress.value = 0;
     burstProgress.value = 0;
-    if (plotIndex === null || !isFocused) {
+    if (!isFocused) {
       return;
     }
     const burstDelayMs = START_DELAY_MS + FIRST_LANDING_MS;
