@@ -88,7 +88,12 @@ const useStyles = createStylesHook(colors => ({
     gap: spacing.sm,
   },
   text: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH },
-  previews: { flexDirection: 'row', gap: spacing.xs },
+  // One width for every row, so that all rows wrap or none does.
+  previews: {
+    flexDirection: 'row',
+    gap: spacing.xs,
+    width: 3 * PREVIEW_SIZE + 2 * spacing.xs,
+  },
   preview: {
     width: PREVIEW_SIZE,
     height: PREVIEW_SIZE,

@@ -40,7 +40,7 @@ export function ChoiceTile({
         <View style={styles.preview}>{children}</View>
       </View>
       <AppText
-        variant={isSelected ? 'captionStrong' : 'caption'}
+        variant="footnote"
         color={isSelected ? 'primary' : 'foreground'}
         isCentered
         style={styles.name}
