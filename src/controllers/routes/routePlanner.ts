@@ -9,6 +9,7 @@ import { getFixPosition } from '../../lib/walk/locationFix';
 import type { Clock } from '../../services/device';
 import { isLocationGranted } from '../core/locationController';
 import type { Lifetime } from '../lifetime';
+import { labelEndpoint, type Endpoint, type Plan } from './plan';
 import {
   subscribeToPlanTriggers,
   type PlanTriggerSources,
@@ -32,22 +33,6 @@ interface Dependencies extends PlanTriggerSources {
   clock: Clock;
   lifetime: Lifetime;
   routeFinder: RouteFinder;
-}
-
-/** An end of the trip. A pin takes the name of its street once the tiles are loaded. */
-type Endpoint = Place & { isPin?: boolean };
-
-/** The last successful search, which a failure falls back to. */
-interface Plan {
-  destination: Place;
-  origin: LatLon;
-  result: RouteSearchResult;
-  selectedRouteId: string;
-}
-
-function labelEndpoint(endpoint: Endpoint, result: RouteSearchResult): Place {
-  const name = endpoint.isPin && result.findStreetName(endpoint.position);
-  return name ? { name, position: endpoint.position } : endpoint;
 }
 
 export function createRoutePlanner(dependencies: Dependencies) {

@@ -33,11 +33,11 @@ export function getLengthCost({ edge, isCrossing, lengthM }: Link): number {
 }
 
 function measureExposure(
-  { edge, isCrossing, points, lengthM }: Link,
+  { edge, points, lengthM }: Link,
   sun: SunPosition,
   shadowIndex: ShadowIndex,
 ): LinkExposure {
-  if (edge.way.isCovered && !isCrossing) {
+  if (edge.way.isCovered) {
     return { sun: 0, shade: lengthM, footprint: 0 };
   }
   const exposure = { sun: 0, shade: 0, footprint: 0 };

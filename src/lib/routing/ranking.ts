@@ -28,7 +28,7 @@ export interface RouteComparison extends RouteFigures {
 
 export type RouteVerdict = 'noSun' | 'noShade' | 'aboutTheSame';
 
-export function getGoalFraction(
+function getGoalFraction(
   { sunFraction }: Pick<RouteOption, 'sunFraction'>,
   goal: Goal,
 ): number {

@@ -3,7 +3,7 @@ import { SECOND_MS } from '../time/durations';
 import { getWalkingDurationS } from './routeGeometry';
 import { RoutingError } from './RoutingError';
 
-export const MIN_TRIP_DISTANCE_M = 30;
+const MIN_TRIP_DISTANCE_M = 30;
 export const MAX_TRIP_DISTANCE_M = 5000;
 const MIN_CORRIDOR_RADIUS_M = 300;
 export const MAX_CORRIDOR_RADIUS_M = 600;
