@@ -4,11 +4,11 @@ import {
   createPlantDrawing,
   PLANT_SHADOW,
 } from '../../lib/art/plants/plantDrawing';
+import { PLANT_BOX } from '../../lib/art/plants/plantModel';
 import type { Stage } from '../../lib/island/plant';
 import { getSpecies, type SpeciesId } from '../../lib/island/species';
 import { SvgDrawing } from './SvgDrawing';
 
-const MATURE_VIEW_BOX: Box = { x: -52, y: -96, width: 104, height: 104 };
 const YOUNG_VIEW_BOX: Box = { x: -38, y: -64, width: 76, height: 76 };
 
 interface Props {
@@ -28,7 +28,7 @@ export const PlantPortrait = memo(function PlantPortraitView({
   return (
     <SvgDrawing
       drawing={[...PLANT_SHADOW, ...createPlantDrawing(model, stage)]}
-      viewBox={isYoung ? YOUNG_VIEW_BOX : MATURE_VIEW_BOX}
+      viewBox={isYoung ? YOUNG_VIEW_BOX : PLANT_BOX}
       width={size}
     />
   );

@@ -1,5 +1,10 @@
 import { Canvas, Group } from '@shopify/react-native-skia';
-import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import {
+  PixelRatio,
+  StyleSheet,
+  View,
+  type LayoutRectangle,
+} from 'react-native';
 import { ISLAND_PALETTES } from '../../lib/art/island/islandPalettes';
 import type { Sky } from '../../lib/art/island/sky';
 import { fitScene } from '../../lib/island/sceneLayout';
@@ -9,6 +14,9 @@ import { IslandLayer, type IslandContent } from './IslandLayer';
 import { SkyLayer } from './SkyLayer';
 import { usePlanting } from './usePlanting';
 import { useSceneTime } from './useSceneTime';
+
+/** Images are resampled as they move, which blurs them at a lower resolution. */
+const MIN_PIXEL_RATIO = 2;
 
 interface Props extends IslandContent {
   sky: Sky;
@@ -45,6 +53,7 @@ export function IslandCanvas({ sky, sun, stage, ...content }: Props) {
             palette={palette}
             sky={sky}
             planting={planting}
+            pixelsPerUnit={scale * Math.max(PixelRatio.get(), MIN_PIXEL_RATIO)}
             timeS={timeS}
           />
         </Group>

@@ -6,17 +6,21 @@ import { createGroup } from '../../lib/art/drawing';
 import {
   createIslandDrawing,
   ISLET_PLACEMENTS,
+  ISLETS_BOX,
 } from '../../lib/art/island/islandDrawing';
 import type { IslandPalette } from '../../lib/art/island/islandPalettes';
-import { createPlotsDrawing } from '../../lib/art/island/plotsDrawing';
+import {
+  createPlotsDrawing,
+  PLOTS_BOX,
+} from '../../lib/art/island/plotsDrawing';
 import { createIslet, LAMP_COLOR } from '../../lib/art/island/scenery';
 import { SPARKLE, type Sky } from '../../lib/art/island/sky';
 import { getGrowth } from '../../lib/island/growth';
 import type { Plant } from '../../lib/island/plant';
-import { PLOT_POINTS } from '../../lib/island/sceneLayout';
+import { PLOT_POINTS, SCENE_BOX } from '../../lib/island/sceneLayout';
 import { Ambience } from './Ambience';
 import { Burst } from './Burst';
-import { DrawingPicture } from './DrawingPicture';
+import { DrawingImage } from './DrawingImage';
 import { Glow } from './Glow';
 import { getWave } from './motion';
 import { PetSprite, type PetState } from './PetSprite';
@@ -56,6 +60,7 @@ interface Props extends IslandContent {
   palette: IslandPalette;
   sky: Sky;
   planting: Planting;
+  pixelsPerUnit: number;
   timeS: SharedValue<number>;
 }
 
@@ -69,10 +74,10 @@ export function IslandLayer({
   palette,
   sky,
   planting,
+  pixelsPerUnit,
   timeS,
 }: Props) {
-  const { lightColor } = sky;
-  const island = useMemo(() => createIslandDrawing(palette), [palette]);
+  const raster = { lightColor: sky.lightColor, pixelsPerUnit };
   const islets = useMemo(
     () =>
       ISLET_PLACEMENTS.map(placement =>
@@ -80,6 +85,7 @@ export function IslandLayer({
       ),
     [palette],
   );
+  const ground = useMemo(() => createIslandDrawing(palette), [palette]);
   const plots = useMemo(
     () =>
       createPlotsDrawing(
@@ -101,11 +107,11 @@ export function IslandLayer({
   return (
     <>
       <Group transform={isletsTransform}>
-        <DrawingPicture drawing={islets} lightColor={lightColor} />
+        <DrawingImage drawing={islets} bounds={ISLETS_BOX} {...raster} />
       </Group>
       <Group transform={islandTransform}>
-        <DrawingPicture drawing={island} lightColor={lightColor} />
-        <DrawingPicture drawing={plots} lightColor={lightColor} />
+        <DrawingImage drawing={ground} bounds={SCENE_BOX} {...raster} />
+        <DrawingImage drawing={plots} bounds={PLOTS_BOX} {...raster} />
         {selectedPlant && <SelectionRing plotIndex={selectedPlant.plotIndex} />}
         {plants.map(plant => (
           <PlantSprite
@@ -121,6 +127,7 @@ export function IslandLayer({
                 : undefined
             }
             lightColor={sky.plantLightColor}
+            pixelsPerUnit={pixelsPerUnit}
             timeS={timeS}
           />
         ))}

@@ -8,11 +8,11 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 import { createPlantDrawing } from '../../lib/art/plants/plantDrawing';
-import { getSceneScale } from '../../lib/art/plants/plantModel';
+import { getSceneScale, PLANT_BOX } from '../../lib/art/plants/plantModel';
 import type { Stage } from '../../lib/island/plant';
 import { PLOT_POINTS } from '../../lib/island/sceneLayout';
 import { getSpecies, type SpeciesId } from '../../lib/island/species';
-import { DrawingPicture } from './DrawingPicture';
+import { DrawingImage } from './DrawingImage';
 import { getWave } from './motion';
 
 const MOVE_TIMING = { duration: 380, easing: Easing.inOut(Easing.cubic) };
@@ -38,6 +38,7 @@ interface Props {
   /** While the plant is being planted, how far it has fallen, from 0 to 1. */
   dropProgress?: SharedValue<number>;
   lightColor: string;
+  pixelsPerUnit: number;
   timeS: SharedValue<number>;
 }
 
@@ -49,6 +50,7 @@ export const PlantSprite = memo(function PlantSpriteView({
   isLifted,
   dropProgress,
   lightColor,
+  pixelsPerUnit,
   timeS,
 }: Props) {
   const { model } = getSpecies(speciesId);
@@ -86,7 +88,12 @@ export const PlantSprite = memo(function PlantSpriteView({
 
   return (
     <Group transform={transform}>
-      <DrawingPicture drawing={drawing} lightColor={lightColor} />
+      <DrawingImage
+        drawing={drawing}
+        bounds={PLANT_BOX}
+        pixelsPerUnit={pixelsPerUnit * scale}
+        lightColor={lightColor}
+      />
     </Group>
   );
 });

@@ -12,6 +12,7 @@ import {
   traceDots,
   traceEllipse,
   traceLine,
+  type Box,
   type Point,
 } from '../paths';
 import { createCrown, type Lobe } from '../plants/foliage';
@@ -83,6 +84,8 @@ export const ISLET_PLACEMENTS = [
   { x: 292, y: 318, scale: 0.72 },
   { x: 72, y: 388, scale: 0.45 },
 ];
+
+export const ISLETS_BOX: Box = { x: 10, y: 310, width: 298, height: 94 };
 
 function createRock({ rock }: IslandPalette): Drawing {
   return [

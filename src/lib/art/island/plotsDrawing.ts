@@ -1,8 +1,10 @@
 import { PLOT_POINTS } from '../../island/sceneLayout';
 import { darkenColor, WHITE } from '../colors';
 import { createFill, createStroke, setOpacity, type Drawing } from '../drawing';
-import { traceEllipse, type Point } from '../paths';
+import { traceEllipse, type Box, type Point } from '../paths';
 import type { IslandPalette } from './islandPalettes';
+
+export const PLOTS_BOX: Box = { x: 20, y: 22, width: 280, height: 210 };
 
 /** Soil on each of `plantedIndexes`, and a marked bed on every other plot. */
 export function createPlotsDrawing(

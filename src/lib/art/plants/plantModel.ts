@@ -1,6 +1,10 @@
 import type { Drawing } from '../drawing';
+import type { Box } from '../paths';
 
-/** How a species is drawn: rooted at (0, 0), within 48 to each side and 92 upward. */
+/** Every plant is rooted at (0, 0) and stays within this box. */
+export const PLANT_BOX: Box = { x: -52, y: -96, width: 104, height: 104 };
+
+/** How a species is drawn. */
 export interface PlantModel {
   /** Sets the plant's size on the island relative to the others. */
   sizeClass: 'small' | 'medium' | 'large';
