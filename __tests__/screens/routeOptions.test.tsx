@@ -44,9 +44,17 @@ async function pressButton(name: string): Promise<void> {
   await act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
+function waitForSearch(): Promise<void> {
+  return waitFor(
+    () => expect(screen.getByLabelText('Routes')).not.toBeBusy(),
+    PLAN_TIMEOUT,
+  );
+}
+
 async function releaseSliderAt(offsetMin: number): Promise<void> {
   const slider = screen.getByLabelText('Departure time');
   await act(async () => fireEvent(slider, 'slidingComplete', offsetMin));
+  await waitForSearch();
 }
 
 test('a tap on a grey route selects its card', async () => {
@@ -105,6 +113,7 @@ test('"Plan for now" returns the slider', async () => {
   await releaseSliderAt(60);
 
   await pressButton('Plan for now');
+  await waitForSearch();
 
   expect(screen.getByText('Leave now')).toBeOnTheScreen();
 });

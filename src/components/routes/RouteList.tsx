@@ -21,7 +21,7 @@ interface Props {
 export function RouteList({ isCollapsed, onTopCardLayout }: Props) {
   const { t } = useTranslation();
   const { currentWeather, goalSwitch, routePlanner } = useControllers();
-  const { routes, selectedRouteId } = useStore(routePlanner.store);
+  const { routes, selectedRouteId, status } = useStore(routePlanner.store);
   const goal = useStore(goalSwitch.store, state => state.goal);
   const weather = useStore(currentWeather.store, state => state.snapshot);
   const shownRoutes = isCollapsed
@@ -36,6 +36,7 @@ export function RouteList({ isCollapsed, onTopCardLayout }: Props) {
       <View
         role="radiogroup"
         aria-label={t('routes.listLabel')}
+        aria-busy={status === 'loading'}
         style={styles.cards}
       >
         {shownRoutes.map((route, index) => (

@@ -3,7 +3,8 @@ export const map = {
   searchHint: 'Search, or long-press the map',
   goalLabel: 'Route goal',
   dataCredit: 'No street map · © OpenStreetMap',
-  droppedPin: 'Dropped pin',
+  /** Follows "To" and "From" until the pin's street is known. */
+  droppedPin: 'your pin',
   recenter: 'Centre on my position',
   changeCity: 'Change city, now {{cityName}}',
   chooseCity: 'Choose a city',

@@ -7,7 +7,7 @@ export const routes = {
   planForNow: 'Plan for now',
   showDirections: 'Show directions',
   hideDirections: 'Back to routes',
-  chooseDestination: 'Choose another place',
+  chooseDestination: 'Search again',
   card: {
     via: 'Via {{name}}',
     unnamed: 'Via side streets and paths',
