@@ -4,6 +4,7 @@ import Mapbox, {
   LineLayer,
   MapView,
   ShapeSource,
+  SymbolLayer,
 } from '@rnmapbox/maps';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
@@ -188,6 +189,16 @@ describe('base map', () => {
     ).toBeUndefined();
   });
 
+  test('falls back to the inline style when the style of a new color scheme fails', async () => {
+    const map = await renderMap();
+    fireEvent(getMapView(), 'didFinishLoadingStyle');
+
+    map.updateProps({ colorScheme: 'dark' });
+    emitLoadingError('Unable to resolve host');
+
+    expect(getMapView().props.styleJSON).toBeDefined();
+  });
+
   test('does not count the inline style as ready', async () => {
     const { onStatusChange } = await renderMap();
     emitLoadingError('Unable to resolve host');
@@ -209,6 +220,16 @@ describe('base map', () => {
 });
 
 describe('overlays', () => {
+  test('lie below a label layer that the map declares itself', async () => {
+    await renderMap();
+
+    const { belowLayerID } = screen.UNSAFE_getByType(LineLayer).props;
+    expect(screen.UNSAFE_getByType(SymbolLayer).props).toMatchObject({
+      id: belowLayerID,
+      existing: true,
+    });
+  });
+
   test('are not serialised again when another prop changes', async () => {
     const toJSON = jest.fn(() => OVERLAY.shape);
     const shape = { ...OVERLAY.shape, toJSON };

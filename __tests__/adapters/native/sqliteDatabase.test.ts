@@ -35,6 +35,15 @@ test('returns the same connection on a second call', async () => {
   expect(await openDatabase()).toBe(await openDatabase());
 });
 
+test('keeps temporary files in memory', async () => {
+  const TEMP_STORE_MEMORY = 2;
+  const database = await openDatabase();
+
+  expect(await database.execute('PRAGMA temp_store')).toEqual([
+    { temp_store: TEMP_STORE_MEMORY },
+  ]);
+});
+
 test('runs the migrations through the queue of the driver', async () => {
   const database = await openDatabase();
 

@@ -41,6 +41,8 @@ export function createDatabaseOpener(): () => Promise<Database> {
       NSURLIsExcludedFromBackupKey: true,
     });
     database ??= connect();
+    // Android can lack a writable temporary directory, which fails a large DELETE or sort.
+    await database.execute('PRAGMA temp_store = MEMORY');
     return database;
   };
 }

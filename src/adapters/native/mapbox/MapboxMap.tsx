@@ -1,4 +1,10 @@
-import { Camera, MapView, MarkerView, type MapState } from '@rnmapbox/maps';
+import {
+  Camera,
+  MapView,
+  MarkerView,
+  SymbolLayer,
+  type MapState,
+} from '@rnmapbox/maps';
 import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { toLonLat } from '../../../lib/geo/coordinates';
@@ -21,6 +27,7 @@ const STYLE_URLS = {
 };
 /** The lowest label layer of both styles. */
 const FIRST_LABEL_LAYER_ID = 'road-label-simple';
+const UNCHANGED_LAYER_STYLE = {};
 const MARKER_ANCHORS = { center: { x: 0.5, y: 0.5 }, bottom: { x: 0.5, y: 1 } };
 /** Clears the Mapbox logo, which the attribution button follows. */
 const ATTRIBUTION_LEFT = 96;
@@ -87,9 +94,11 @@ export function MapboxMap(props: SizedMapProps & BaseMapDependencies) {
   return (
     <MapView
       // A view whose style failed to load does not recover, so it is replaced.
-      key={hasBaseMap ? 'remote' : 'inline'}
+      key={hasBaseMap ? colorScheme : 'inline'}
       {...styleProps}
       style={StyleSheet.absoluteFill}
+      // Android's default SurfaceView does not fade with its screen.
+      surfaceView={false}
       projection="mercator"
       pitchEnabled={false}
       rotateEnabled={false}
@@ -109,6 +118,14 @@ export function MapboxMap(props: SizedMapProps & BaseMapDependencies) {
         minZoomLevel={MIN_ZOOM}
         maxZoomLevel={MAX_ZOOM}
       />
+      {hasBaseMap && (
+        // The overlays wait for this layer. If the style lacks it, the library adds an empty one.
+        <SymbolLayer
+          id={FIRST_LABEL_LAYER_ID}
+          existing
+          style={UNCHANGED_LAYER_STYLE}
+        />
+      )}
       {overlays.map(overlay => (
         <MapboxOverlay
           key={overlay.id}

@@ -1,7 +1,10 @@
 import { useEffect, useState } from 'react';
 import { SERVICE_TIMEOUT_MS } from '../../../services/callWithTimeout';
 import type { AppLifecycle, Connectivity } from '../../../services/device';
-import type { BaseMapStatus } from '../../../services/MapRenderer';
+import type {
+  BaseMapStatus,
+  MapRendererProps,
+} from '../../../services/MapRenderer';
 
 export interface BaseMapDependencies {
   appLifecycle: AppLifecycle;
@@ -17,12 +20,19 @@ function failIfLoading(status: Status): Status {
   return status === 'loading' ? 'unreachable' : status;
 }
 
-/** Tracks whether Mapbox's style is usable, and tries again on reconnect and on return. */
+/** Tracks whether the style of `colorScheme` is usable, and tries again on reconnect and on return. */
 export function useBaseMap({
   appLifecycle,
+  colorScheme,
   connectivity,
-}: BaseMapDependencies) {
+}: BaseMapDependencies & Pick<MapRendererProps, 'colorScheme'>) {
   const [status, setStatus] = useState<Status>('loading');
+  const [requestedScheme, setRequestedScheme] = useState(colorScheme);
+  // Each scheme is a separate download, and no overlay is drawn until it has loaded.
+  if (colorScheme !== requestedScheme) {
+    setRequestedScheme(colorScheme);
+    setStatus('loading');
+  }
 
   useEffect(() => {
     if (status === 'loading') {
