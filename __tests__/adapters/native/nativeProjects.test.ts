@@ -114,14 +114,24 @@ describe('iOS', () => {
     );
   });
 
-  test('has the usage description of each permission handler', () => {
+  test('has only the usage descriptions that its libraries need', () => {
     expect(readText('ios/Podfile')).toContain(
       "setup_permissions(['LocationAccuracy', 'LocationWhenInUse'])",
     );
     expect(findAll(infoPlist, /<key>(\w+UsageDescription\w*)</g)).toEqual([
       'NSLocationTemporaryUsageDescriptionDictionary',
       'NSLocationWhenInUseUsageDescription',
+      // App Store Connect requires it, because react-native-share links the Photos framework.
+      'NSPhotoLibraryUsageDescription',
     ]);
+  });
+
+  test('names a scene delegate that exists', () => {
+    const [className] = findAll(infoPlist, /\$\(PRODUCT_MODULE_NAME\)\.(\w+)/g);
+
+    expect(appDelegate).toContain(
+      `class ${className}: UIResponder, UIWindowSceneDelegate`,
+    );
   });
 
   test.each(Object.values(fonts))('bundles and registers %s', fontFamily => {
