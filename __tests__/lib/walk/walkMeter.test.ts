@@ -48,6 +48,15 @@ describe.each(FIX_INTERVALS_S)('with a noisy fix every %i s', intervalS => {
     expect(result.raysEarned).toBe(17);
   });
 
+  test('12 minutes at varying accuracy earn 17', () => {
+    const accuraciesM = [4, 30, 8, 16, 45, 6, 24, 12];
+    const legs = [...accuraciesM, ...accuraciesM].map(accuracyM =>
+      createLeg(45, 1.25, accuracyM),
+    );
+
+    expect(replayNoisyLegs(legs).raysEarned).toBe(17);
+  });
+
   test('the distance is within 10% of the walked 900 m', () => {
     const { distanceM } = replayNoisyLegs([createLeg(720, 1.25, 8)]);
 
