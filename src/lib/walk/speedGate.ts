@@ -8,7 +8,8 @@ const LOCKOUT_DISTANCE_M = 50;
 
 /** Lengthens the window for imprecise fixes, so their error adds at most about 1 m/s. */
 function getWindowMs(from: LocationFix, to: LocationFix): number {
-  return Math.max(MIN_WINDOW_MS, (from.accuracyM + to.accuracyM) * SECOND_MS);
+  const errorM = 2 * Math.max(from.accuracyM, to.accuracyM);
+  return Math.max(MIN_WINDOW_MS, errorM * SECOND_MS);
 }
 
 /** Returns the mean speed from `from` to `to`, over at least one full window. */

@@ -18,7 +18,20 @@ function getExposureKind({ inSun }: TrackPoint): WalkedRun['kind'] {
   return inSun ? 'sun' : 'shade';
 }
 
-/** Returns the qualifying intervals of `points` as a line, thinned to hide GPS jitter. */
+/** Moves each inner position halfway to the midpoint of its neighbours. */
+function smoothLine(positions: readonly LatLon[]): LatLon[] {
+  return positions.map((position, index) => {
+    const [before, after] = [positions[index - 1], positions[index + 1]];
+    return before && after
+      ? [
+          (before[0] + 2 * position[0] + after[0]) / 4,
+          (before[1] + 2 * position[1] + after[1]) / 4,
+        ]
+      : position;
+  });
+}
+
+/** Returns the qualifying intervals of `points` as a line, thinned and smoothed to hide GPS jitter. */
 export function getWalkedRuns(points: readonly TrackPoint[]): WalkedRun[] {
   const runs: WalkedRun[] = [];
   let lastPosition: LatLon | null = null;
@@ -47,5 +60,5 @@ export function getWalkedRuns(points: readonly TrackPoint[]): WalkedRun[] {
       extendLine(point, getExposureKind(point));
     }
   }
-  return runs;
+  return runs.map(run => ({ ...run, positions: smoothLine(run.positions) }));
 }
