@@ -1,9 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { setTimeout } from 'node:timers/promises';
 import type { ScenarioName } from '../../dev/scenarios/arrangeScenarios';
 import { DAY_MS } from '../../src/lib/time/durations';
 import { renderApp } from '../support/renderApp';
 import { createTestServices } from '../support/testServices';
 
+/** The tab navigator ends a transition with a state update on a 32 ms timer. */
+const TAB_TRANSITION_MS = 80;
 const STAGE_LAYOUT = { x: 0, y: 100, width: 390, height: 550 };
 
 async function pressButton(name: string | RegExp): Promise<void> {
@@ -14,6 +17,7 @@ async function openIsland(...scenarios: ScenarioName[]) {
   const services = await createTestServices({ scenarios });
   await renderApp(services);
   fireEvent.press(screen.getByRole('tab', { name: 'Island' }));
+  await act(() => setTimeout(TAB_TRANSITION_MS));
   fireEvent(await screen.findByLabelText('Your island'), 'layout', {
     nativeEvent: { layout: STAGE_LAYOUT },
   });

@@ -1,7 +1,7 @@
 import { Group, Oval } from '@shopify/react-native-skia';
 import { useMemo } from 'react';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
-import { WHITE } from '../../lib/art/colors';
+import { mixColors, WHITE } from '../../lib/art/colors';
 import { createGroup } from '../../lib/art/drawing';
 import {
   createIslandDrawing,
@@ -29,6 +29,8 @@ import type { Planting } from './usePlanting';
 
 const FLOAT_DISTANCE = 2.5;
 const FLOAT_PERIOD_S = 7;
+/** Keeps the empty plots easy to find after dark. */
+const PLOT_HIGHLIGHT = 0.5;
 
 function SelectionRing({ plotIndex }: { plotIndex: number }) {
   const [x, y] = PLOT_POINTS[plotIndex];
@@ -111,7 +113,12 @@ export function IslandLayer({
       </Group>
       <Group transform={islandTransform}>
         <DrawingImage drawing={ground} bounds={SCENE_BOX} {...raster} />
-        <DrawingImage drawing={plots} bounds={PLOTS_BOX} {...raster} />
+        <DrawingImage
+          drawing={plots}
+          bounds={PLOTS_BOX}
+          {...raster}
+          lightColor={mixColors(sky.lightColor, WHITE, PLOT_HIGHLIGHT)}
+        />
         {selectedPlant && <SelectionRing plotIndex={selectedPlant.plotIndex} />}
         {plants.map(plant => (
           <PlantSprite
