@@ -6,6 +6,7 @@ import type { RouteOption } from '../../src/lib/routing/routeOption';
 import type { Goal } from '../../src/lib/sun/goal';
 import type { Walk } from '../../src/lib/walk/walk';
 import { createTestServices, startControllers } from './testServices';
+import { waitForPendingWork } from './waitForPendingWork';
 
 /** Returns a route in full sun that heads east for `legM`, then turns left for `legM`. */
 export function createCornerRoute(
@@ -44,11 +45,6 @@ export function createWalkRequest(route: RouteOption, goal: Goal = 'sun') {
   return { route, destination: { name: 'Harbour', position }, goal };
 }
 
-/** Resolves once the pending database writes and fake requests have run. */
-export function flushTasks(): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, 0));
-}
-
 interface WalkOptions {
   goal?: Goal;
   route?: RouteOption;
@@ -63,7 +59,7 @@ export async function startWalk(
   services.locationProvider.moveTo(route.geometry[0]);
   await controllers.tileLoader.pinPath(route.geometry);
   await controllers.walkTracker.startWalk(createWalkRequest(route, goal));
-  await flushTasks();
+  await waitForPendingWork();
 }
 
 /** Starts the app on open ground in the afternoon sun, and a walk in it. */
@@ -80,7 +76,7 @@ export async function arrangeWalk({
     getWalk: () => controllers.walkTracker.store.getState().walk,
     async walkFor(durationS: number): Promise<void> {
       await services.locationProvider.walkFor(durationS);
-      await flushTasks();
+      await waitForPendingWork();
     },
   };
 }

@@ -2,7 +2,7 @@ import {
   createTestServices,
   startControllers,
 } from '../../support/testServices';
-import { flushTasks } from '../../support/walks';
+import { waitForPendingWork } from '../../support/waitForPendingWork';
 
 test('watches nothing in the background without a walk', async () => {
   const services = await createTestServices();
@@ -20,7 +20,7 @@ test('forgets the fix when access is revoked', async () => {
   services.appLifecycle.setForeground(false);
   services.permissions.setAccess('denied');
   services.appLifecycle.setForeground(true);
-  await flushTasks();
+  await waitForPendingWork();
 
   expect(location.store.getState()).toEqual({ access: 'denied', fix: null });
 });

@@ -10,10 +10,10 @@ import {
   arrangeWalk,
   createCornerRoute,
   createWalkRequest,
-  flushTasks,
   listStoredWalks,
   startWalk,
 } from '../../support/walks';
+import { waitForPendingWork } from '../../support/waitForPendingWork';
 
 const WRITE_STATEMENTS = /^\s*(INSERT|UPDATE)/;
 
@@ -191,7 +191,7 @@ describe('after a kill', () => {
 
     await tileLoader.pinPath(createCornerRoute(services.city.center).geometry);
     walkTracker.resumeWalk();
-    await flushTasks();
+    await waitForPendingWork();
     await services.locationProvider.walkFor(120);
     await walkTracker.endWalk();
 

@@ -4,7 +4,8 @@ import {
   createTestServices,
   startControllers,
 } from '../../support/testServices';
-import { arrangeWalk, flushTasks, listStoredWalks } from '../../support/walks';
+import { arrangeWalk, listStoredWalks } from '../../support/walks';
+import { waitForPendingWork } from '../../support/waitForPendingWork';
 
 /** Launches the app with one walk that has no weather and started `ageDays` ago. */
 async function launchWithBlankWalk(ageDays: number) {
@@ -19,7 +20,7 @@ async function launchWithBlankWalk(ageDays: number) {
     cloudCoverPct: null,
   });
   await startControllers(services);
-  await flushTasks();
+  await waitForPendingWork();
   return { fetchPast, startedAt };
 }
 
@@ -40,7 +41,7 @@ test('fills in the weather once the connection returns', async () => {
   const [offlineWalk] = await listStoredWalks(services);
 
   services.network.setOnline(true);
-  await flushTasks();
+  await waitForPendingWork();
 
   expect(offlineWalk.weatherTempC).toBeNull();
   expect(await listStoredWalks(services)).toMatchObject([{ weatherTempC: 17 }]);

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../styles/theme';
 import { FLOATING_SHADOW, radii, spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
@@ -40,6 +41,7 @@ export function Notice({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { fill, icon } = TONE_COLORS[tone];
+  useAnnouncement(tone === 'error' ? title : null);
   return (
     <View
       role="alert"

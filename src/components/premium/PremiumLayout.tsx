@@ -27,7 +27,7 @@ export function PremiumLayout({ heading, footer, onClose, children }: Props) {
         <View style={styles.heading}>
           <AppText
             role="heading"
-            aria-live="polite"
+            accessibilityLiveRegion="polite"
             variant="number"
             isCentered
           >

@@ -25,7 +25,7 @@ export function WeekSelector({ page, onStep }: Props) {
         onPress={() => onStep(-1)}
       />
       <AppText
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         variant="bodyStrong"
         isCentered
         style={styles.range}

@@ -70,7 +70,7 @@ export function SettingsRow({
           {title}
         </AppText>
         <AppText
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant={tone ? 'captionStrong' : 'caption'}
           color={tone ? DESCRIPTION_COLORS[tone] : 'foregroundMuted'}
         >

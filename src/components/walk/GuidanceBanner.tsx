@@ -3,6 +3,7 @@ import Signpost from 'lucide-react-native/icons/signpost';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import type { ActiveWalk } from '../../controllers/walk/walkTrackerState';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useUnits } from '../../hooks/useUnits';
 import { formatDistance } from '../../i18n/formatters';
 import { i18n } from '../../i18n/i18n';
@@ -76,6 +77,7 @@ function BannerCard({ walk, isCompact }: Props) {
   const { colors } = useTheme();
   const styles = useStyles();
   const { Icon, title, body, side } = getContent(walk, useUnits());
+  useAnnouncement(body);
   const variants = isCompact
     ? TEXT_VARIANTS.compact
     : TEXT_VARIANTS[walk.guidance.status === 'onRoute' ? 'turn' : 'message'];
@@ -86,7 +88,7 @@ function BannerCard({ walk, isCompact }: Props) {
         <AppText role="heading" variant={variants.title}>
           {title}
         </AppText>
-        <AppText aria-live="polite" variant={variants.body} numberOfLines={2}>
+        <AppText variant={variants.body} numberOfLines={2}>
           {body}
         </AppText>
         {side && (
