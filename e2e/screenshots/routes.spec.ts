@@ -43,6 +43,32 @@ async function planFromOutside(page: Page, latOffsetDeg: number) {
   await chooseDestination(page, 'Orchard Avenue');
 }
 
+function captureNote(
+  name: string,
+  scenario: ScenarioName,
+  placeName: string,
+  expectedNote: string,
+): void {
+  captureState(name, async page => {
+    await showRoutes(page, scenario, placeName);
+    await expect(
+      page.getByRole('status').filter({ hasText: expectedNote }),
+    ).toBeVisible();
+  });
+}
+
+captureNote('routes-night', 'night', 'Orchard Avenue', 'The sun is down');
+captureNote('routes-no-sun', 'dusk', 'Orchard Avenue', 'No sun on any route');
+captureNote(
+  'routes-no-shade',
+  'shade-goal',
+  'Sunflower Florist',
+  'No shade on',
+);
+captureNote('routes-about-the-same', 'empty', 'Abbey Row', 'about the same');
+captureNote('routes-one', 'empty', 'Lantern Row', 'just one route');
+captureNote('routes-two', 'empty', 'Cypress Street', 'just two routes');
+
 captureState('routes', page => showRoutes(page), MAIN_SCREEN);
 captureState(
   'routes-shade',
@@ -54,17 +80,8 @@ captureState(
   page => showRoutes(page, 'overcast'),
   MAIN_SCREEN,
 );
-captureState('routes-night', page => showRoutes(page, 'night'));
 captureState('routes-token-refused', page =>
   showRoutes(page, 'map-token-refused'),
-);
-captureState('routes-one', page => showRoutes(page, 'empty', 'College Row'));
-captureState('routes-two', page => showRoutes(page, 'empty', 'Fountain Row'));
-captureState('routes-about-the-same', page =>
-  showRoutes(page, 'empty', 'Lantern Row'),
-);
-captureState('routes-no-shade', page =>
-  showRoutes(page, 'shade-goal', 'Sunflower Florist'),
 );
 captureState('routes-without-location', showRoutesWithoutLocation, MAIN_SCREEN);
 

@@ -46,8 +46,9 @@ export function DepartureSlider() {
         {label}
       </AppText>
       <Slider
-        aria-label={t('routes.departure.label')}
-        aria-valuetext={label}
+        // The slider passes its props to a native view, which does not map aria-* names.
+        accessibilityLabel={t('routes.departure.label')}
+        accessibilityValue={{ text: label }}
         value={offsetMin}
         minimumValue={0}
         maximumValue={MAX_DEPARTURE_OFFSET_MIN}
