@@ -1,10 +1,10 @@
+import { getLengthM } from '../../src/lib/geo/polyline';
 import type { PlanarPoint } from '../../src/lib/geo/projection';
 import type { CityPlan } from './cityPlan';
 import {
   clipPolygon,
   getAreaM2,
   getDepthM,
-  getLengthM,
   getVerticesOnEdge,
   insetHalfPlane,
   invertHalfPlane,

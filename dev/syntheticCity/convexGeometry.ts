@@ -1,3 +1,4 @@
+import { getLengthM, interpolatePoint } from '../../src/lib/geo/polyline';
 import type { PlanarPoint } from '../../src/lib/geo/projection';
 import type { Range } from './random';
 
@@ -13,7 +14,7 @@ export interface HalfPlane {
 const EDGE_TOLERANCE_M = 1e-6;
 
 /** `angleRad` is counterclockwise from east. */
-export function getDirection(angleRad: number): PlanarPoint {
+export function getUnitVector(angleRad: number): PlanarPoint {
   return [Math.cos(angleRad), Math.sin(angleRad)];
 }
 
@@ -34,18 +35,6 @@ export function movePoint(
     point[0] + direction[0] * distanceM,
     point[1] + direction[1] * distanceM,
   ];
-}
-
-export function interpolatePoints(
-  from: PlanarPoint,
-  to: PlanarPoint,
-  fraction: number,
-): PlanarPoint {
-  return movePoint(from, [to[0] - from[0], to[1] - from[1]], fraction);
-}
-
-export function getLengthM(from: PlanarPoint, to: PlanarPoint): number {
-  return Math.hypot(to[0] - from[0], to[1] - from[1]);
 }
 
 export function createHalfPlane(
@@ -79,7 +68,7 @@ export function clipPolygon(polygon: Polygon, plane: HalfPlane): Polygon {
     }
     if (fromDepthM * toDepthM < 0) {
       clipped.push(
-        interpolatePoints(from, to, fromDepthM / (fromDepthM - toDepthM)),
+        interpolatePoint(from, to, fromDepthM / (fromDepthM - toDepthM)),
       );
     }
   });
@@ -124,7 +113,7 @@ export function getCenter(polygon: Polygon): PlanarPoint {
   polygon.forEach((from, index) => {
     const to = polygon[(index + 1) % polygon.length];
     const lengthM = getLengthM(from, to);
-    const midpoint = interpolatePoints(from, to, 0.5);
+    const midpoint = interpolatePoint(from, to, 0.5);
     weightedSum = movePoint(weightedSum, midpoint, lengthM);
     perimeterM += lengthM;
   });
@@ -139,7 +128,7 @@ export function createLoop(
 ): PlanarPoint[] {
   return Array.from({ length: vertexCount }, (_, index) => {
     const angleRad = (2 * Math.PI * index) / vertexCount;
-    return movePoint(center, getDirection(angleRad), getRadiusM(angleRad));
+    return movePoint(center, getUnitVector(angleRad), getRadiusM(angleRad));
   });
 }
 

@@ -10,8 +10,8 @@ import type { CityPlan } from './cityPlan';
 import {
   createHalfPlane,
   getCenter,
-  getDirection,
   getExtent,
+  getUnitVector,
   movePoint,
   projectOnto,
 } from './convexGeometry';
@@ -118,7 +118,7 @@ export function layDistrictStreets(
     spacingM: Range,
     streetClass: StreetClass,
   ): Block[] {
-    const axis = getDirection(normalAngleRad);
+    const axis = getUnitVector(normalAngleRad);
     return random
       .divideRange(getExtent(district.outline, axis), spacingM)
       .slice(1)
@@ -126,7 +126,7 @@ export function layDistrictStreets(
         const tiltRad = toRadians(random.nextJitter(style.maxStreetTiltDeg));
         const plane = createHalfPlane(
           movePoint(center, axis, offsetM - projectOnto(center, axis)),
-          getDirection(normalAngleRad + tiltRad),
+          getUnitVector(normalAngleRad + tiltRad),
         );
         const street = createStreet(plan, streetClass);
         return cutBlocks(plan, result, { plane, street });

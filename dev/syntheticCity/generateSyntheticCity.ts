@@ -1,9 +1,10 @@
 import type { LatLon } from '../../src/lib/geo/coordinates';
+import { getLengthM } from '../../src/lib/geo/polyline';
 import type { PlanarPoint } from '../../src/lib/geo/projection';
 import type { City } from '../city/city';
 import { getBuildableLand, getClearanceM, type Block } from './blocks';
 import { createCityPlan, type CityPlan } from './cityPlan';
-import { getAreaM2, getCenter, getLengthM } from './convexGeometry';
+import { getAreaM2, getCenter } from './convexGeometry';
 import { chooseDistrictStyle, layDistrictStreets } from './districts';
 import { addHouses, type HouseStyle } from './houses';
 import { BOATHOUSE, BUSINESSES, LANDMARKS } from './landmarks';

@@ -1,6 +1,6 @@
 import Flatbush from 'flatbush';
+import { interpolatePoint } from '../../src/lib/geo/polyline';
 import type { PlanarPoint } from '../../src/lib/geo/projection';
-import { interpolatePoints } from './convexGeometry';
 
 interface Segment {
   from: PlanarPoint;
@@ -56,7 +56,7 @@ export function insertJunctions(polylines: PlanarPoint[][]): PlanarPoint[][] {
       .search(...getBox(segment))
       .flatMap(index => findCrossingFraction(segment, segments[index]) ?? [])
       .sort((a, b) => a - b)
-      .map(fraction => interpolatePoints(segment.from, segment.to, fraction));
+      .map(fraction => interpolatePoint(segment.from, segment.to, fraction));
   }
 
   return segmentLists.map(list => [

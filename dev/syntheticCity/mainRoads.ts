@@ -5,8 +5,8 @@ import {
   createHalfPlane,
   createLoop,
   getCenter,
-  getDirection,
   getExtent,
+  getUnitVector,
   getVerticesOnEdge,
 } from './convexGeometry';
 import type { Range } from './random';
@@ -26,7 +26,7 @@ const GRAND_BOULEVARD_START_X = 250;
 
 /** The diagonal that leads from the old town to the station. */
 const GRAND_BOULEVARD: Frontage = {
-  plane: createHalfPlane([300, 330], getDirection(toRadians(132))),
+  plane: createHalfPlane([300, 330], getUnitVector(toRadians(132))),
   street: createNamedStreet('boulevard', 'Grand Boulevard'),
 };
 
@@ -53,7 +53,7 @@ export function createAvenues(plan: CityPlan): Frontage[] {
     const x = (index - countPerSide + 0.5) * AVENUE_SPACING_M;
     const tiltRad = plan.random.nextJitter(MAX_AVENUE_TILT_RAD);
     return {
-      plane: createHalfPlane([x, 0], getDirection(tiltRad)),
+      plane: createHalfPlane([x, 0], getUnitVector(tiltRad)),
       street: createStreet(plan, 'avenue'),
     };
   });
@@ -68,7 +68,7 @@ function cutIntoDistricts(plan: CityPlan, strip: Block): Block[] {
       (districts, [y]) => {
         const tiltRad = plan.random.nextJitter(MAX_ROAD_TILT_RAD);
         return cutBlocks(plan, districts, {
-          plane: createHalfPlane([x, y], getDirection(Math.PI / 2 + tiltRad)),
+          plane: createHalfPlane([x, y], getUnitVector(Math.PI / 2 + tiltRad)),
           street: createStreet(plan, 'road'),
         });
       },

@@ -1,3 +1,4 @@
+import { getLengthM, interpolatePoint } from '../../src/lib/geo/polyline';
 import type { PlanarPoint } from '../../src/lib/geo/projection';
 import type { OsmTags } from '../../src/lib/osm/elements';
 import { getBuildableLand, getClearanceM, type Block } from './blocks';
@@ -8,9 +9,7 @@ import {
   getAreaM2,
   getCenter,
   getDepthM,
-  getDirection,
-  getLengthM,
-  interpolatePoints,
+  getUnitVector,
   projectOnto,
   type Polygon,
 } from './convexGeometry';
@@ -44,8 +43,8 @@ export function scatterTrees(
         innerFraction ** 2 +
           areaFraction * (TREE_SHARE_OF_AREA - innerFraction ** 2),
       );
-      const edgePoint = interpolatePoints(from, to, alongFraction);
-      addTree(plan, interpolatePoints(center, edgePoint, outwardFraction));
+      const edgePoint = interpolatePoint(from, to, alongFraction);
+      addTree(plan, interpolatePoint(center, edgePoint, outwardFraction));
     }
   });
 }
@@ -63,7 +62,7 @@ function getSideMidpoints({ outline }: Block): PlanarPoint[] {
   return outline.flatMap((from, index) => {
     const to = outline[(index + 1) % outline.length];
     return getLengthM(from, to) > 2 * MIN_GATE_SPACING_M
-      ? [interpolatePoints(from, to, 0.5)]
+      ? [interpolatePoint(from, to, 0.5)]
       : [];
   });
 }
@@ -135,7 +134,7 @@ export function addPavedSquare(
 
 /** Returns about the distance from `origin` to the surrounding streets, along `angleRad`. */
 function getReachM(block: Block, origin: PlanarPoint, angleRad: number) {
-  const direction = getDirection(angleRad);
+  const direction = getUnitVector(angleRad);
   // A p-norm of the inverse distances rounds off the corners.
   const sum = block.frontages.reduce((total, { plane }) => {
     const approach = Math.max(0, -projectOnto(direction, plane.normal));

@@ -1,4 +1,5 @@
 import type { LatLon } from '../../src/lib/geo/coordinates';
+import { getLengthM, interpolatePoint } from '../../src/lib/geo/polyline';
 import {
   createProjection,
   type PlanarPoint,
@@ -10,7 +11,7 @@ import type {
   OsmWay,
 } from '../../src/lib/osm/elements';
 import type { CityPlan, PlannedShape } from './cityPlan';
-import { closeRing, getLengthM, interpolatePoints } from './convexGeometry';
+import { closeRing } from './convexGeometry';
 import { insertJunctions } from './insertJunctions';
 import { warpPoint } from './warpPoint';
 
@@ -27,7 +28,7 @@ function subdivideEdges(points: PlanarPoint[]): PlanarPoint[] {
     const to = points[index];
     const partCount = Math.ceil(getLengthM(from, to) / MAX_EDGE_LENGTH_M);
     for (let partIndex = 1; partIndex < partCount; partIndex++) {
-      result.push(interpolatePoints(from, to, partIndex / partCount));
+      result.push(interpolatePoint(from, to, partIndex / partCount));
     }
     result.push(to);
   }

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
-import type { PlanarPoint } from '../../../src/lib/geo/projection';
-import type { OsmTags } from '../../../src/lib/osm/elements';
-import { MAX_DETOUR_RATIO } from '../../../src/lib/routing/candidateSearch';
 import {
   findNearestPoint,
   getLengthM,
   getPolylineLengthM,
   samplePolyline,
-} from '../../../src/lib/routing/polyline';
+} from '../../../src/lib/geo/polyline';
+import type { PlanarPoint } from '../../../src/lib/geo/projection';
+import type { OsmTags } from '../../../src/lib/osm/elements';
+import { MAX_DETOUR_RATIO } from '../../../src/lib/routing/candidateSearch';
 import { HOUR_MS } from '../../../src/lib/time/durations';
 import {
   createBlock,

@@ -1,6 +1,6 @@
 import type { Geometry, Position } from 'geojson';
+import { findNearestPoint } from '../../lib/geo/polyline';
 import { getSignedArea } from '../../lib/geo/rings';
-import { findNearestPoint } from '../../lib/routing/polyline';
 import type { MapOverlay } from '../../services/MapRenderer';
 import { toTilePoint, type Point } from './mapPose';
 

@@ -1,3 +1,4 @@
+import type { LatLon } from '../../lib/geo/coordinates';
 import {
   addOffsetRoutes,
   getOffsetWaypoints,
@@ -10,7 +11,6 @@ import type { RoutingMap } from '../../lib/routing/routingMap';
 import { scoreRoute } from '../../lib/routing/scoring';
 import { chooseViaNames } from '../../lib/routing/streetNames';
 import type { Trip } from '../../lib/routing/trip';
-import type { LatLon } from '../../lib/geo/coordinates';
 import { callWithTimeout } from '../../services/callWithTimeout';
 import type { Clock } from '../../services/device';
 import type { Directions } from '../../services/Directions';

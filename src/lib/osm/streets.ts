@@ -1,6 +1,6 @@
 import type { LatLon } from '../geo/coordinates';
+import { insetAreaOutlines } from './areaOutlines';
 import type { OsmElement, OsmWay } from './elements';
-import { insetAreaOutlines } from './streetsAreas';
 import {
   getSidewalkOffsetM,
   getSidewalks,
@@ -8,7 +8,7 @@ import {
   isCovered,
   isWalkable,
   type Sidewalks,
-} from './streetsTags';
+} from './streetTags';
 
 /** A walkable way. The record is plain JSON, as the tile cache stores it. */
 export interface StreetWay {

@@ -1,6 +1,6 @@
+import { getDirection, getLengthM } from '../geo/polyline';
 import type { PlanarPoint, Projection } from '../geo/projection';
 import type { StreetWay } from '../osm/streets';
-import { getDirection, getLengthM } from './polyline';
 import type { StreetEdge } from './streetGraph';
 
 /** Creates the tests for the area within `radiusM` of the line between two points. */

@@ -1,5 +1,5 @@
+import { getDirection } from '../geo/polyline';
 import type { PlanarPoint } from '../geo/projection';
-import { getDirection } from './polyline';
 import type { StreetSide } from './routeOption';
 import { hasSides } from './sidewalkOffsets';
 import type { Junction, StreetEdge } from './streetGraph';

@@ -1,8 +1,8 @@
+import { samplePolyline } from '../geo/polyline';
 import type { Goal } from '../sun/goal';
 import type { ShadowIndex } from '../sun/shadowIndex';
 import type { SunPosition } from '../sun/sunPosition';
 import { getAvoidancePenaltyM } from './centerlineSearch';
-import { samplePolyline } from './polyline';
 import { getSunOnArrival } from './scoring';
 import type { Link } from './sidewalkLinks';
 import type { Trip } from './trip';

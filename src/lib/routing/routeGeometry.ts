@@ -1,10 +1,10 @@
 import type { LatLon } from '../geo/coordinates';
-import { createProjection } from '../geo/projection';
 import {
   findNearestPoint,
   getCumulativeLengthsM,
   getPointAtLength,
-} from './polyline';
+} from '../geo/polyline';
+import { createProjection } from '../geo/projection';
 import {
   WALKING_SPEED_MPS,
   type DistanceRange,

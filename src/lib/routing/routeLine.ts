@@ -1,12 +1,12 @@
-import type { PlanarPoint } from '../geo/projection';
-import { simplifyLine } from '../geo/simplifyLine';
-import type { ShadowIndex } from '../sun/shadowIndex';
 import {
   getCumulativeLengthsM,
   getDirection,
   getLengthM,
   interpolatePoint,
-} from './polyline';
+} from '../geo/polyline';
+import type { PlanarPoint } from '../geo/projection';
+import { simplifyLine } from '../geo/simplifyLine';
+import type { ShadowIndex } from '../sun/shadowIndex';
 import type { DistanceRange } from './routeOption';
 import type { Traversal } from './sidewalkSearch';
 

@@ -1,10 +1,10 @@
 import Flatbush from 'flatbush';
-import { createProjection } from '../geo/projection';
 import {
   getCumulativeLengthsM,
   getDistanceToSegmentM,
   getPointAtLength,
-} from './polyline';
+} from '../geo/polyline';
+import { createProjection } from '../geo/projection';
 import type { RoutePath } from './routeOption';
 
 /** Less than the distance between the two sidewalks of a street. */

@@ -1,3 +1,8 @@
+import {
+  getDirection,
+  getPolylineLengthM,
+  interpolatePoint,
+} from '../geo/polyline';
 import type { PlanarPoint } from '../geo/projection';
 import type { ShadowIndex } from '../sun/shadowIndex';
 import {
@@ -6,7 +11,6 @@ import {
   getStreetArms,
   type Arm,
 } from './junctionLayout';
-import { getDirection, getPolylineLengthM, interpolatePoint } from './polyline';
 import type { StreetSide } from './routeOption';
 import { getLinkPoints, type Corner, type Link } from './sidewalkLinks';
 import { findSidewalkOffsetM, hasSides } from './sidewalkOffsets';

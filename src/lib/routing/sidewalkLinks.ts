@@ -1,6 +1,6 @@
+import { offsetPolyline, slicePolyline } from '../geo/polyline';
 import type { PlanarPoint } from '../geo/projection';
 import { getArmDirection } from './junctionLayout';
-import { offsetPolyline, slicePolyline } from './polyline';
 import type { StreetSide } from './routeOption';
 import type { Junction, StreetEdge } from './streetGraph';
 

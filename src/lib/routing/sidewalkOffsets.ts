@@ -1,7 +1,7 @@
+import { getLengthM } from '../geo/polyline';
 import type { PlanarPoint } from '../geo/projection';
 import type { StreetWay } from '../osm/streets';
 import type { ShadowIndex } from '../sun/shadowIndex';
-import { getLengthM } from './polyline';
 import type { StreetSide } from './routeOption';
 import type { StreetEdge } from './streetGraph';
 

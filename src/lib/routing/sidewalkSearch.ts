@@ -1,10 +1,10 @@
 import TinyQueue from 'tinyqueue';
 import { EXPANSIONS_PER_YIELD } from './centerlineSearch';
 import type { LinkCost } from './linkCosts';
-import { getTransitionCost, type PathEnd } from './transitionCosts';
 import type { SidewalkGraph } from './sidewalkGraph';
 import type { Link } from './sidewalkLinks';
 import type { Junction } from './streetGraph';
+import { getTransitionCost, type PathEnd } from './transitionCosts';
 
 export interface SearchQuery {
   sidewalks: SidewalkGraph;

@@ -1,9 +1,9 @@
-import type { PlanarPoint } from '../geo/projection';
 import {
   findNearestPoint,
   getCumulativeLengthsM,
   getLengthM,
-} from './polyline';
+} from '../geo/polyline';
+import type { PlanarPoint } from '../geo/projection';
 import { RoutingError } from './RoutingError';
 import {
   getOtherEnd,

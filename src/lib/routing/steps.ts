@@ -1,5 +1,9 @@
+import {
+  findNearestPoint,
+  getDirection,
+  getPointAtLength,
+} from '../geo/polyline';
 import type { PlanarPoint } from '../geo/projection';
-import { findNearestPoint, getDirection, getPointAtLength } from './polyline';
 import type { PlacedTraversal, RouteLine } from './routeLine';
 import type {
   DistanceRange,

@@ -1,6 +1,6 @@
+import { getPolylineLengthM, slicePolyline } from '../geo/polyline';
 import type { PlanarPoint, Projection } from '../geo/projection';
 import type { StreetWay } from '../osm/streets';
-import { getPolylineLengthM, slicePolyline } from './polyline';
 
 const WAYS_PER_YIELD = 1000;
 

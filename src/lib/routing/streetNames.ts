@@ -1,7 +1,7 @@
 import type { LatLon } from '../geo/coordinates';
+import { findNearestPoint } from '../geo/polyline';
 import { createProjection } from '../geo/projection';
 import type { StreetWay } from '../osm/streets';
-import { findNearestPoint } from './polyline';
 import type { RoutePath } from './routeOption';
 import { MAX_SNAP_DISTANCE_M } from './snapping';
 

@@ -1,6 +1,6 @@
-import type { PlanarPoint } from '../geo/projection';
+import type { PlanarPoint } from './projection';
 
-// These functions run in the search's inner loops, on an engine without a JIT.
+// These functions run in the route search's inner loops, on an engine without a JIT.
 // They index points because array destructuring allocates an iterator there.
 
 export interface NearestPoint {

@@ -1,7 +1,7 @@
 import type { LatLon } from '../geo/coordinates';
+import { offsetPolyline } from '../geo/polyline';
 import { createProjection, getDegreeScale } from '../geo/projection';
 import { getSignedArea } from '../geo/rings';
-import { offsetPolyline } from '../routing/polyline';
 import type { StreetWay } from './streets';
 
 /** How far inside its outline a square is walked. */
