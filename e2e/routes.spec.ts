@@ -96,6 +96,15 @@ test('the slider changes the scores', async ({ page }) => {
   expect(topCardLater.percent).toBeLessThan(topCardNow.percent);
 });
 
+test('the middle of the slider is an hour from now', async ({ page }) => {
+  await openScenario(page, 'empty');
+  await planRoute(page);
+
+  await tapDepartureSlider(page, 0.5);
+
+  await expect(page.getByText(/^Leave 16:0\d$/)).toBeVisible();
+});
+
 test('without location, a long press sets the start', async ({ page }) => {
   await openScenario(page, 'location-denied');
   await chooseDestination(page, 'Central Station');

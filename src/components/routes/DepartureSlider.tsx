@@ -1,4 +1,5 @@
 import Slider from '@react-native-community/slider';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -17,7 +18,7 @@ import { AppText } from '../common/AppText';
 /** Each preview scores the routes and sends new shadows to the map. */
 const PREVIEW_INTERVAL_MS = 90;
 
-export function DepartureSlider() {
+function DepartureSliderRow() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { routePlanner } = useControllers();
@@ -69,6 +70,9 @@ export function DepartureSlider() {
     </View>
   );
 }
+
+/** Memoised, because in a browser the slider loses its position if it renders during its first layout. */
+export const DepartureSlider = memo(DepartureSliderRow);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
