@@ -5,9 +5,9 @@ import {
 
 test('keeps the installId across launches', async () => {
   const services = await createTestServices();
-  const { installId } = (
-    await startControllers(services)
-  ).settings.store.getState();
+  const firstLaunch = await startControllers(services);
+  const { installId } = firstLaunch.settings.store.getState();
+  firstLaunch.dispose();
 
   const { settings } = await startControllers(services);
 
@@ -17,13 +17,14 @@ test('keeps the installId across launches', async () => {
 
 test('stores both of two concurrent updates', async () => {
   const services = await createTestServices();
-  const { settings } = await startControllers(services);
+  const { settings, dispose } = await startControllers(services);
 
   await Promise.all([
     settings.update({ units: 'imperial' }),
     settings.update({ defaultGoal: 'shade' }),
   ]);
 
+  dispose();
   const relaunched = await startControllers(services);
   expect(relaunched.settings.store.getState()).toMatchObject({
     units: 'imperial',
