@@ -12,6 +12,7 @@ import { createFakeBackgroundTracking } from './fakeBackgroundTracking';
 import { createFakeBilling } from './fakeBilling';
 import { createFakeBuildings } from './fakeBuildings';
 import { createFakeClock, type FakeClock } from './fakeClock';
+import type { FakeDatabase } from './fakeDatabase';
 import { createFakeFileSharer } from './fakeFileSharer';
 import { createFakeGeocoder } from './fakeGeocoder';
 import { createFakeKeyValueStore } from './fakeKeyValueStore';
@@ -21,14 +22,13 @@ import { createFakeNotifier } from './fakeNotifier';
 import { createFakePermissions, type FakePermissions } from './fakePermissions';
 import { createFakeStreets } from './fakeStreets';
 import { createFakeWeather } from './fakeWeather';
-import type { SqlJsDatabase } from './sqlJsDatabase';
 
 /** The simulated conditions that several fakes react to. */
 export interface FakeEnvironment {
   appLifecycle: FakeAppLifecycle;
   city: City;
   clock: FakeClock;
-  database: SqlJsDatabase;
+  database: FakeDatabase;
   network: FakeNetwork;
   permissions: FakePermissions;
 }
@@ -42,18 +42,18 @@ export function getSolarTimeMs(city: City, solarHour: number): number {
   return SEPTEMBER_THURSDAY_MS + Math.round(utcHour * HOUR_MS);
 }
 
-interface Options {
+interface Options<Connection> {
   city: City;
-  database: SqlJsDatabase;
+  database: Connection;
   createMapRenderer(environment: FakeEnvironment): MapRenderer;
 }
 
 /** Returns AppServices whose members also expose the controls of each fake. */
-export function createFakeServices({
+export function createFakeServices<Connection extends FakeDatabase>({
   city,
   database,
   createMapRenderer,
-}: Options) {
+}: Options<Connection>) {
   const environment: FakeEnvironment = {
     appLifecycle: createFakeAppLifecycle(),
     city,
@@ -82,7 +82,7 @@ export function createFakeServices({
     streets: createFakeStreets(environment),
     weather: createFakeWeather(environment),
   } satisfies AppServices;
-  return { ...environment, ...services };
+  return { ...environment, ...services, database };
 }
 
 export type FakeServices = ReturnType<typeof createFakeServices>;

@@ -1,92 +1,28 @@
-import pLimit from 'p-limit';
 import type { Database as SqlJsConnection } from 'sql.js';
-import type {
-  Database,
-  SqlExecutor,
-  SqlValue,
-} from '../../src/services/Database';
+import type { SqlValue } from '../../src/services/Database';
+import { createFakeDatabase } from './fakeDatabase';
 
-const DEADLOCK_TIMEOUT_MS = 5000;
-
-/**
- * Wraps real SQLite (sql.js) as a Database. It rejects what the phone's driver
- * mishandles: several statements in one string, a wrong parameter count, and a
- * transaction that waits for a query on the connection.
- */
+/** Wraps a sql.js connection in this process as a Database that can be exported. */
 export function createSqlJsDatabase(connection: SqlJsConnection) {
-  const enqueue = pLimit(1);
-  let failurePattern: RegExp | null = null;
-
-  async function runStatement<Row>(
-    sql: string,
-    parameters: readonly SqlValue[] = [],
-  ): Promise<Row[]> {
-    if (/;\s*\S/.test(sql)) {
-      throw new Error(`sql holds more than one statement: ${sql}`);
-    }
-    if (sql.split('?').length - 1 !== parameters.length) {
-      throw new Error(`${parameters.length} parameters do not match: ${sql}`);
-    }
-    if (failurePattern?.test(sql)) {
-      throw new Error(`Simulated disk I/O error: ${sql}`);
-    }
-    const statement = connection.prepare(sql, [...parameters]);
-    try {
-      const rows: Row[] = [];
-      while (statement.step()) {
-        rows.push(statement.getAsObject() as Row);
+  const database = createFakeDatabase({
+    async execute<Row>(sql: string, parameters: readonly SqlValue[] = []) {
+      const statement = connection.prepare(sql, [...parameters]);
+      try {
+        const rows: Row[] = [];
+        while (statement.step()) {
+          rows.push(statement.getAsObject() as Row);
+        }
+        return rows;
+      } finally {
+        statement.free();
       }
-      return rows;
-    } finally {
-      statement.free();
-    }
-  }
-
-  async function runTransaction<Result>(
-    work: (executor: SqlExecutor) => Promise<Result>,
-  ): Promise<Result> {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const deadlock = new Promise<never>((_resolve, reject) => {
-      timer = setTimeout(
-        () =>
-          reject(
-            new Error(
-              'Deadlock: work queried the connection instead of its executor',
-            ),
-          ),
-        DEADLOCK_TIMEOUT_MS,
-      );
-    });
-    connection.run('BEGIN');
-    try {
-      const result = await Promise.race([
-        work({ execute: runStatement }),
-        deadlock,
-      ]);
-      connection.run('COMMIT');
-      return result;
-    } catch (error) {
-      connection.run('ROLLBACK');
-      throw error;
-    } finally {
-      clearTimeout(timer);
-    }
-  }
-
-  const database: Database = {
-    execute: <Row>(sql: string, parameters?: readonly SqlValue[]) =>
-      enqueue(() => runStatement<Row>(sql, parameters)),
-    transaction: work => enqueue(() => runTransaction(work)),
-  };
+    },
+  });
 
   return {
     ...database,
-    /** Makes every statement that matches `pattern` reject, until set to null. */
-    setFailurePattern(pattern: RegExp | null): void {
-      failurePattern = pattern;
-    },
     exportBytes: () =>
-      enqueue(() => {
+      database.runExclusively(() => {
         const bytes = connection.export();
         // export() reopens the connection, which resets its pragmas.
         connection.run('PRAGMA foreign_keys = ON');

@@ -2,6 +2,7 @@ import type { LocationAccess } from '../../src/services/location';
 import type { FakeServices } from '../fakes/createFakeServices';
 import type { StoreAccount } from '../fakes/fakeBilling';
 import type { NotificationPermission } from '../fakes/fakeNotifier';
+import type { SqlJsDatabase } from '../fakes/sqlJsDatabase';
 
 const STATE_KEY = 'previewSession';
 const DATABASE_CACHE_NAME = 'preview';
@@ -52,7 +53,9 @@ export function restoreSession(
 }
 
 /** Saves the fakes' state every SAVE_INTERVAL_MS, and the database when rows changed. */
-export function startSavingSession(services: FakeServices): void {
+export function startSavingSession(
+  services: FakeServices & { database: SqlJsDatabase },
+): void {
   function saveState(): void {
     const state: SavedState = {
       cityName: services.city.name,
