@@ -4,6 +4,7 @@ import {
   getMarker,
   getRouteCards,
   longPressMap,
+  waitForMapInput,
   type ScreenPoint,
 } from './support/routes';
 
@@ -16,6 +17,7 @@ async function getMarkerCenter(page: Page): Promise<ScreenPoint> {
 
 /** Moves each finger from the first point of its pair to the second. */
 async function dragFingers(page: Page, paths: [ScreenPoint, ScreenPoint][]) {
+  await waitForMapInput(page, paths[0][0]);
   const session = await page.context().newCDPSession(page);
   for (let step = 0; step <= STEP_COUNT; step++) {
     await session.send('Input.dispatchTouchEvent', {

@@ -3,6 +3,7 @@ import { getCityPlace } from '../../dev/city/cityPlaces';
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
 import type { ScenarioName } from '../../dev/scenarios/arrangeScenarios';
 import type { LatLon } from '../../src/lib/geo/coordinates';
+import { findButton, pressButton } from '../support/buttons';
 import { getMapProps, getOverlay, renderMapTab } from '../support/mapScreens';
 
 jest.mock('@gorhom/bottom-sheet', () => ({
@@ -38,10 +39,6 @@ async function renderDirections(): Promise<void> {
   await longPressAt(services, services.city.center);
   await findCards();
   await pressButton('Show directions');
-}
-
-async function pressButton(name: string): Promise<void> {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 function waitForSearch(): Promise<void> {
@@ -161,4 +158,41 @@ test('Back leaves the directions for the cards', async () => {
   await pressButton('Back');
 
   expect(screen.getAllByRole('radio', CARD_QUERY)).toHaveLength(3);
+});
+
+test('says why a zoomed-out map has no shadows', async () => {
+  const services = await renderRoutes();
+  const bounds = { south: 51.9, west: -0.1, north: 52.1, east: 0.1 };
+
+  act(() => getMapProps(services).onViewportChange({ bounds, zoom: 11 }));
+
+  expect(await screen.findByText('Zoom in to see shadows')).toBeOnTheScreen();
+});
+
+describe('when the walk cannot be stored', () => {
+  async function renderFailedStart() {
+    const services = await renderRoutes();
+    services.database.setFailurePattern(/INTO walks/);
+    await pressButton('Start');
+    await screen.findByText('We couldn’t start your walk');
+    return services;
+  }
+
+  test('Retry starts it', async () => {
+    const { database } = await renderFailedStart();
+    database.setFailurePattern(null);
+
+    await pressButton('Retry');
+
+    expect(await findButton('End walk')).toBeOnTheScreen();
+  });
+
+  test('the dialog stays open during Retry', async () => {
+    await renderFailedStart();
+
+    fireEvent.press(await findButton('Retry'));
+
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeBusy();
+    await screen.findByRole('button', { name: 'Retry', busy: false });
+  });
 });

@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import type { ScenarioName } from '../../dev/scenarios/arrangeScenarios';
+import { pressButton } from '../support/buttons';
 import { renderApp } from '../support/renderApp';
 import { arrangeWalk } from '../support/walks';
 
@@ -10,11 +11,6 @@ async function reopenWalk(durationS: number, scenarios?: ScenarioName[]) {
   controllers.dispose();
   await renderApp(services);
   return services;
-}
-
-async function pressButton(name: string): Promise<void> {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 test('a resumed walk shows the next turn', async () => {
@@ -78,4 +74,30 @@ test('a walk that finished by itself opens its summary at launch', async () => {
   expect(
     await screen.findByText('We finished this walk for you'),
   ).toBeOnTheScreen();
+});
+
+test('Retry loads a summary that could not be read', async () => {
+  const { database } = await reopenWalk(300);
+  database.setFailurePattern(/FROM trackPoints/);
+  await pressButton('Finish walk');
+  await screen.findByText('We can’t show this walk');
+  database.setFailurePattern(null);
+
+  await pressButton('Retry');
+
+  expect(await screen.findByLabelText('+5 rays')).toBeOnTheScreen();
+});
+
+test('a walk without location leads to the system settings', async () => {
+  const { appLifecycle, permissions } = await reopenWalk(200);
+  await pressButton('Resume walk');
+  act(() => {
+    appLifecycle.setForeground(false);
+    permissions.setAccess('denied');
+    appLifecycle.setForeground(true);
+  });
+
+  await pressButton('Open settings');
+
+  expect(permissions.store.getState().settingsOpenCount).toBe(1);
 });

@@ -150,6 +150,26 @@ captureState('walk-start-approximate', async page => {
   await expectText(page, 'Rays need your precise location');
 });
 
+captureState('walk-start-failed', async page => {
+  await openScenario(page, 'empty');
+  await planWalk(page);
+  await page.evaluate(() =>
+    window.preview.database.setFailurePattern(/INTO walks/),
+  );
+  await getButton(page, 'Start').tap();
+  await expectText(page, 'We couldn’t start your walk');
+});
+
+captureState(
+  'map-walk-in-progress',
+  async page => {
+    await walkInScenario(page, 250);
+    await getButton(page, 'Keep walking and leave this screen').tap();
+    await expectText(page, 'Walking to Central Station');
+  },
+  MAIN_SCREEN,
+);
+
 captureState('walk-start-existing', async page => {
   await walkInScenario(page, 60);
   await getButton(page, 'Keep walking and leave this screen').tap();
@@ -197,4 +217,13 @@ captureState('summary-no-weather', async page => {
 captureState('summary-finished-by-itself', async page => {
   await walkInScenario(page, 3600);
   await expectText(page, 'We finished this walk for you');
+});
+
+captureState('summary-load-failed', async page => {
+  await walkInScenario(page, 250);
+  await page.evaluate(() =>
+    window.preview.database.setFailurePattern(/FROM trackPoints/),
+  );
+  await endWalk(page);
+  await expectText(page, 'We can’t show this walk');
 });

@@ -18,13 +18,18 @@ export function getMarker(
   return page.getByRole('img', { name, exact: true });
 }
 
+/** Resolves once the map takes input at `point`. A screen takes none just after it opens. */
+export function waitForMapInput(page: Page, point: ScreenPoint): Promise<void> {
+  return page.getByRole('region', { name: 'Map' }).hover({ position: point });
+}
+
 /** Holds one finger on `point` until the map shows the marker that the press drops. */
 export async function longPressMap(
   page: Page,
   point: ScreenPoint,
   markerName: 'Destination' | 'Start point' = 'Destination',
 ): Promise<void> {
-  await expect(page.getByRole('region', { name: 'Map' })).toBeVisible();
+  await waitForMapInput(page, point);
   const session = await page.context().newCDPSession(page);
   await session.send('Input.dispatchTouchEvent', {
     type: 'touchStart',

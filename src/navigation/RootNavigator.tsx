@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { renderScreenLayout } from '../components/navigation/renderScreenLayout';
 import { useControllers } from '../hooks/useControllers';
 import { ActiveWalkScreen } from '../screens/ActiveWalkScreen';
 import { FirstLaunchScreen } from '../screens/FirstLaunchScreen';
@@ -39,7 +40,10 @@ export function RootNavigator() {
       theme={useNavigationTheme()}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenLayout={renderScreenLayout}
+        screenOptions={{ headerShown: false }}
+      >
         {hasCompletedFirstLaunch ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />

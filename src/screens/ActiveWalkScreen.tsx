@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -11,6 +10,7 @@ import { WalkPanel } from '../components/walk/WalkPanel';
 import { WalkPrompt } from '../components/walk/WalkPrompt';
 import { useControllers } from '../hooks/useControllers';
 import { useIsShortScreen } from '../hooks/useIsShortScreen';
+import { useLayoutHeight } from '../hooks/useLayoutHeight';
 import { useEarningBlocker, useWalkPrompt } from '../hooks/useWalkMessages';
 import type { StackScreenProps } from '../navigation/routes';
 import { spacing } from '../styles/tokens';
@@ -24,8 +24,8 @@ export function ActiveWalkScreen({
   const walk = useStore(walkTracker.store, state => state.walk);
   const blocker = useEarningBlocker(walk);
   const prompt = useWalkPrompt(walk);
-  const [topHeight, setTopHeight] = useState(0);
-  const [bottomHeight, setBottomHeight] = useState(0);
+  const [topHeight, handleTopLayout] = useLayoutHeight(0);
+  const [bottomHeight, handleBottomLayout] = useLayoutHeight(0);
   if (walk === null) {
     // useWalkNavigation replaces this screen with the summary.
     return null;
@@ -40,7 +40,7 @@ export function ActiveWalkScreen({
       <WalkMap walk={walk} topInset={topHeight} bottomInset={bottomHeight} />
       <View
         style={[styles.top, { paddingTop: insets.top + spacing.sm }]}
-        onLayout={event => setTopHeight(event.nativeEvent.layout.height)}
+        onLayout={handleTopLayout}
       >
         {!(isCrowded && blocker) && (
           <GuidanceBanner walk={walk} isCompact={isCompact} />
@@ -50,10 +50,7 @@ export function ActiveWalkScreen({
           <ExposureChip point={walk.lastPoint} guidance={walk.guidance} />
         )}
       </View>
-      <View
-        style={styles.bottom}
-        onLayout={event => setBottomHeight(event.nativeEvent.layout.height)}
-      >
+      <View style={styles.bottom} onLayout={handleBottomLayout}>
         {prompt && <WalkPrompt prompt={prompt} />}
         <WalkPanel walk={walk} isCompact={isCompact} onLeave={leaveScreen} />
       </View>

@@ -5,6 +5,7 @@ import {
 import { CityChoice } from '../components/firstLaunch/CityChoice';
 import { IntroductionCards } from '../components/firstLaunch/IntroductionCards';
 import { LocationRequest } from '../components/firstLaunch/LocationRequest';
+import { renderScreenLayout } from '../components/navigation/renderScreenLayout';
 import { isLocationGranted } from '../controllers/core/locationController';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useControllers } from '../hooks/useControllers';
@@ -63,7 +64,10 @@ function CityStep({ navigation }: StepProps) {
 /** The steps are a stack, so that the system's back button and swipe return to the previous one. */
 export function FirstLaunchScreen() {
   return (
-    <Steps.Navigator screenOptions={{ headerShown: false }}>
+    <Steps.Navigator
+      screenLayout={renderScreenLayout}
+      screenOptions={{ headerShown: false }}
+    >
       <Steps.Screen name="Introduction" component={IntroductionStep} />
       <Steps.Screen name="Location" component={LocationStep} />
       <Steps.Screen name="City" component={CityStep} />

@@ -1,12 +1,12 @@
 import { usePreventRemove } from '@react-navigation/native';
 import Pointer from 'lucide-react-native/icons/pointer';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { Button } from '../components/common/Button';
-import { StatusPill } from '../components/map/StatusPill';
+import { STATUS_PILL_HEIGHT, StatusPill } from '../components/map/StatusPill';
 import { DepartureSlider } from '../components/routes/DepartureSlider';
 import { DirectionsList } from '../components/routes/DirectionsList';
 import { RouteMainButton } from '../components/routes/RouteMainButton';
@@ -30,7 +30,11 @@ export function RouteOptionsScreen({
   navigation,
 }: StackScreenProps<'RouteOptions'>) {
   const { t } = useTranslation();
-  const { routePlanner } = useControllers();
+  const { routePlanner, shadowLayer } = useControllers();
+  const isZoomedOut = useStore(
+    shadowLayer.store,
+    state => state.status === 'zoomedOut',
+  );
   const plan = useStore(routePlanner.store);
   const { destination, status } = plan;
   const route = getSelectedRoute(plan);
@@ -74,13 +78,16 @@ export function RouteOptionsScreen({
     <View style={styles.screen}>
       <RouteMap
         destination={destination.position}
-        topInset={topInset}
+        topInset={topInset + (isZoomedOut ? STATUS_PILL_HEIGHT : 0)}
         sheet={sheet}
         onLongPress={dropPin}
       />
       <RouteTopControls onBack={navigation.goBack}>
         {isPickingStart && (
           <StatusPill icon={Pointer} label={t('routes.from.hint')} />
+        )}
+        {isZoomedOut && !isPickingStart && (
+          <StatusPill icon={ZoomIn} label={t('map.status.zoomedOut')} />
         )}
       </RouteTopControls>
       <RouteSheet
@@ -92,22 +99,16 @@ export function RouteOptionsScreen({
           />
         }
         footer={
-          steps ? (
-            <Button
-              variant="secondary"
-              label={t('routes.hideDirections')}
-              onPress={() => setMode('compare')}
+          <>
+            {hasCards && !steps && <DepartureSlider />}
+            <RouteMainButton
+              isShowingDirections={Boolean(steps)}
+              onShowDirections={showDirections}
+              onHideDirections={() => setMode('compare')}
+              onSearchDestination={() => openSearch('destination')}
+              onClose={navigation.goBack}
             />
-          ) : (
-            <>
-              {hasCards && <DepartureSlider />}
-              <RouteMainButton
-                onShowDirections={showDirections}
-                onSearch={openSearch}
-                onClose={navigation.goBack}
-              />
-            </>
-          )
+          </>
         }
       >
         {steps ? (

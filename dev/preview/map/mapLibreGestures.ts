@@ -40,7 +40,8 @@ export function pressOverlays(
 ): void {
   const radius = MIN_TOUCH_SIZE / 2;
   for (const { layers, onPressFeature } of overlays) {
-    if (onPressFeature) {
+    // A new map takes taps before its layers are added.
+    if (onPressFeature && layers.every(layer => map.getLayer(layer.id))) {
       const [feature] = map.queryRenderedFeatures(
         [
           [x - radius, y - radius],

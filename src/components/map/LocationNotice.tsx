@@ -2,20 +2,9 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import CircleDotDashed from 'lucide-react-native/icons/circle-dot-dashed';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
-import { useControllers } from '../../hooks/useControllers';
+import { useLocationAction } from '../../hooks/useLocationAction';
 import type { LocationAccess } from '../../services/location';
 import { Notice } from '../common/Notice';
-
-/** Returns the way to more location access: the system's prompt while it can still appear, else its settings. */
-export function useLocationAction() {
-  const { t } = useTranslation();
-  const { location } = useControllers();
-  const access = useStore(location.store, state => state.access);
-  return access === 'undetermined'
-    ? { label: t('map.allowLocation'), onPress: location.requestAccess }
-    : { label: t('common.openSettings'), onPress: location.openSystemSettings };
-}
 
 export function LocationNotice({ access }: { access: LocationAccess }) {
   const { t } = useTranslation();

@@ -2,9 +2,9 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useLocationAction } from '../../hooks/useLocationAction';
 import { Button } from '../common/Button';
 import { MessagePanel } from '../common/MessagePanel';
-import { useLocationAction } from './LocationNotice';
 
 interface Props {
   isLocating: boolean;

@@ -5,6 +5,9 @@ import { FLOATING_SHADOW, radii, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 
+/** At the default text size. */
+export const STATUS_PILL_HEIGHT = 36;
+
 interface Props {
   label: string;
   /** Without an icon, the pill shows a spinner. */

@@ -5,9 +5,8 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import Satellite from 'lucide-react-native/icons/satellite';
 import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import type { EarningBlocker } from '../../controllers/walk/walkTrackerState';
-import { useControllers } from '../../hooks/useControllers';
+import { useLocationAction } from '../../hooks/useLocationAction';
 import { DAILY_RAY_LIMIT } from '../../lib/walk/rays';
 import { Notice } from '../common/Notice';
 
@@ -24,25 +23,15 @@ const BLOCKER_ICONS = {
 /** Says why the walk earns nothing. */
 export function BlockerNotice({ blocker }: { blocker: EarningBlocker }) {
   const { t } = useTranslation();
-  const { location } = useControllers();
-  const access = useStore(location.store, state => state.access);
-  const accessAction =
-    access === 'undetermined'
-      ? {
-          label: t('walk.blocker.noAccess.action'),
-          onPress: location.requestAccess,
-        }
-      : {
-          label: t('common.openSettings'),
-          onPress: location.openSystemSettings,
-        };
+  const locationAction = useLocationAction();
+  const needsAccess = blocker === 'noAccess' || blocker === 'approximate';
   return (
     <Notice
       icon={BLOCKER_ICONS[blocker]}
       title={t(`walk.blocker.${blocker}.title`, { limit: DAILY_RAY_LIMIT })}
       body={t(`walk.blocker.${blocker}.body`)}
       tone={blocker === 'dailyLimit' ? 'positive' : 'neutral'}
-      action={access === 'precise' ? undefined : accessAction}
+      action={needsAccess ? locationAction : undefined}
       isFloating
     />
   );

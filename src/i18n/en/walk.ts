@@ -6,10 +6,6 @@ export const walk = {
       body: 'With approximate location we can’t tell which street you’re on, so this walk won’t earn rays. Turn on precise location in your phone’s settings.',
       startAnyway: 'Start without rays',
     },
-    denied: {
-      title: 'Walks need your location',
-      body: 'Allow location in your phone’s settings to be guided and earn rays.',
-    },
     existing: {
       title: 'You’re already on a walk',
       sameGoalBody:
@@ -69,7 +65,6 @@ export const walk = {
     noAccess: {
       title: 'Location is off',
       body: 'Allow location to keep earning rays.',
-      action: 'Allow location',
     },
     approximate: {
       title: 'Precise location is off',
