@@ -1,23 +1,19 @@
 import { createStore } from 'zustand/vanilla';
 import type { LatLon } from '../../lib/geo/coordinates';
 import type { Place } from '../../lib/geo/place';
-import { rankRoutes } from '../../lib/routing/ranking';
-import type { RouteOption } from '../../lib/routing/routeOption';
-import { findMostSimilarRoute } from '../../lib/routing/routeOverlap';
 import { MINUTE_MS } from '../../lib/time/durations';
 import { getFixPosition } from '../../lib/walk/locationFix';
 import type { Clock } from '../../services/device';
 import { isLocationGranted } from '../core/locationController';
 import type { Lifetime } from '../lifetime';
-import { labelEndpoint, type Endpoint, type Plan } from './plan';
+import { createPlanResults, type Endpoint } from './planResults';
 import {
   subscribeToPlanTriggers,
   type PlanTriggerSources,
 } from './planTriggers';
-import type { RouteFinder, RouteSearchResult } from './routeFinder';
+import type { RouteFinder } from './routeFinder';
 import {
   getFailureKind,
-  getSelectedRoute,
   IDLE_STATE,
   MAX_DEPARTURE_OFFSET_MIN,
   normalizeDepartureOffset,
@@ -36,81 +32,20 @@ interface Dependencies extends PlanTriggerSources {
 }
 
 export function createRoutePlanner(dependencies: Dependencies) {
-  const { clock, goalSwitch, lifetime, location, routeFinder } = dependencies;
+  const { clock, lifetime, location, routeFinder } = dependencies;
   const store = createStore<RoutePlannerState>(() => IDLE_STATE);
-  let plan: Plan | null = null;
+  const results = createPlanResults(dependencies, store);
   let request: AbortController | null = null;
   let searchedAt = 0;
-
-  function getDepartureAt(): number {
-    return clock.getNowMs() + store.getState().departureOffsetMin * MINUTE_MS;
-  }
 
   function getOrigin(): LatLon | null {
     const { fix } = location.store.getState();
     return store.getState().start?.position ?? (fix && getFixPosition(fix));
   }
 
-  function rankByGoal(routes: RouteOption[]): RouteOption[] {
-    return rankRoutes(routes, goalSwitch.store.getState().goal);
-  }
-
   function cancelRequest(): void {
     request?.abort();
     request = null;
-  }
-
-  /** Returns the state of the last plan, scored for the current departure time. */
-  function getPlanState(): Partial<RoutePlannerState> {
-    if (plan === null) {
-      return {};
-    }
-    const { destination, origin, result, selectedRouteId } = plan;
-    const routes = rankByGoal(result.rescore(getDepartureAt()));
-    return { destination, origin, routes, selectedRouteId };
-  }
-
-  function rescoreRoutes(): void {
-    if (store.getState().routes.length > 0) {
-      store.setState(getPlanState());
-    }
-  }
-
-  function selectRoute(selectedRouteId: string): void {
-    const { routes } = store.getState();
-    if (plan && routes.some(route => route.id === selectedRouteId)) {
-      plan = { ...plan, selectedRouteId };
-      store.setState({ selectedRouteId });
-    }
-  }
-
-  /** `keepsTopRank` moves a selection of the top card to the new top card. */
-  function showResult(
-    destination: Place,
-    origin: LatLon,
-    result: RouteSearchResult,
-    keepsTopRank: boolean,
-  ): void {
-    const state = store.getState();
-    const previous = getSelectedRoute(state);
-    const routes = rankByGoal(result.routes);
-    const selected =
-      previous === null || (keepsTopRank && previous === state.routes[0])
-        ? routes[0]
-        : findMostSimilarRoute(routes, previous);
-    const shown = {
-      destination: labelEndpoint(destination, result),
-      origin,
-      selectedRouteId: selected.id,
-    };
-    plan = { ...shown, result };
-    store.setState({
-      ...shown,
-      routes,
-      start: state.start && labelEndpoint(state.start, result),
-      status: 'ready',
-      failure: null,
-    });
   }
 
   /** A refresh shows no progress and keeps the selected route. */
@@ -136,21 +71,20 @@ export function createRoutePlanner(dependencies: Dependencies) {
       const result = await routeFinder.searchRoutes({
         origin,
         destination: destination.position,
-        departureAt: getDepartureAt(),
+        departureAt: results.getDepartureAt(),
         departureRange: [searchedAt, searchedAt + RESCORING_HORIZON_MS],
         signal,
         onProgress: progress => !signal.aborted && store.setState({ progress }),
       });
       if (!signal.aborted) {
-        showResult(destination, origin, result, !isRefresh);
+        results.showResult(destination, origin, result, !isRefresh);
         if (departureOffsetMin !== store.getState().departureOffsetMin) {
-          rescoreRoutes();
+          results.rescoreRoutes();
         }
       }
     } catch (error) {
       if (!signal.aborted) {
-        const failure = { kind: getFailureKind(error), destination };
-        store.setState({ ...getPlanState(), status: 'failed', failure });
+        results.showFailure({ kind: getFailureKind(error), destination });
       }
     }
   }
@@ -195,30 +129,22 @@ export function createRoutePlanner(dependencies: Dependencies) {
     const departureOffsetMin = normalizeDepartureOffset(offsetMin);
     if (departureOffsetMin !== store.getState().departureOffsetMin) {
       store.setState({ departureOffsetMin });
-      rescoreRoutes();
+      results.rescoreRoutes();
     }
   }
 
   function closePlan(start: Place | null): void {
     cancelRequest();
-    plan = null;
+    results.clear();
     store.setState({ ...IDLE_STATE, start });
   }
 
   function refreshPlan(): void {
     const { destination, status } = store.getState();
-    rescoreRoutes();
+    results.rescoreRoutes();
     const isDue = Math.abs(clock.getNowMs() - searchedAt) >= SEARCH_INTERVAL_MS;
     if (destination !== null && status === 'ready' && isDue) {
       search(destination, true);
-    }
-  }
-
-  function selectTopRoute(): void {
-    const routes = rankByGoal(store.getState().routes);
-    if (plan && routes.length > 0) {
-      plan = { ...plan, selectedRouteId: routes[0].id };
-      store.setState({ routes, selectedRouteId: routes[0].id });
     }
   }
 
@@ -226,7 +152,7 @@ export function createRoutePlanner(dependencies: Dependencies) {
     refreshPlan,
     retry,
     searchAgain,
-    selectTopRoute,
+    selectTopRoute: results.selectTopRoute,
   });
   lifetime.addCleanup(cancelRequest);
 
@@ -240,7 +166,7 @@ export function createRoutePlanner(dependencies: Dependencies) {
     setStart: (start: Place | null) => setStart(start),
     dropStartPin: (position: LatLon, defaultName: string) =>
       setStart({ name: defaultName, position, isPin: true }),
-    selectRoute,
+    selectRoute: results.selectRoute,
     /** Rescores the routes without a search, while the slider is dragged. */
     previewDepartureOffset,
     commitDepartureOffset(offsetMin: number): Promise<void> {
