@@ -51,6 +51,22 @@ test('widens the corridor to reach a distant bridge', async () => {
   expect(getState().routes[0].distanceM).toBeCloseTo(1400, 0);
 });
 
+test('widens the corridor rather than end on the wrong bank of a river', async () => {
+  const { routePlanner, getState } = await startPlanner({
+    directions: createOnDeviceDirections(),
+    elements: [
+      createFootway('0,0 300,0'),
+      createFootway('300,0 300,400'),
+      createFootway('300,400 300,500 400,500 400,400'),
+      createFootway('400,400 400,0'),
+    ],
+  });
+
+  await routePlanner.planTo(PARK);
+
+  expect(getState().routes[0].distanceM).toBeCloseTo(1400, 0);
+});
+
 test('fails offline although every tile is cached', async () => {
   const { routePlanner, services, getState } = await startPlanner();
   await routePlanner.planTo(PARK);

@@ -151,6 +151,21 @@ describe('distinct routes', () => {
 
     expect(cards.map(formatPoints)).toEqual(['0,0 500,0']);
   });
+
+  test('judges minutes in the sun against the shortest card, although it is not listed first', async () => {
+    const directions = createFixedDirections([
+      '0,0 0,45 500,45 500,0',
+      '0,0 500,0',
+    ]);
+
+    const cards = await findCards(
+      [createBlock([100, 35, 150, 43], 9)],
+      EASTWARD,
+      directions,
+    );
+
+    expect(cards.map(formatPoints)).toEqual(['0,0 500,0']);
+  });
 });
 
 describe('offset waypoints', () => {
@@ -208,6 +223,30 @@ describe('offset waypoints', () => {
     const [path] = await findPaths(elements, { ...EASTWARD, via: [250, 80] });
 
     expect(formatPoints(path)).toBe('0,0 250,40 500,0');
+  });
+
+  test('pass over the nearest way when its detour is too long', async () => {
+    const elements = [
+      DIRECT_PATH,
+      createFootway('0,0 0,300 250,80 500,300 500,0'),
+      createDetour(30),
+    ];
+
+    const [path] = await findPaths(elements, { ...EASTWARD, via: [250, 80] });
+
+    expect(getMidpoint(path)).toEqual([250, 30]);
+  });
+
+  test('give no path that goes up one side of an avenue and down the other', async () => {
+    const elements = [
+      createFootway('0,0 100,0 240,0 260,0 500,0'),
+      createFootway('100,0 240,10'),
+      createFootway('240,10 240,80 260,80 260,0'),
+    ];
+
+    const paths = await findPaths(elements, { ...EASTWARD, via: [250, 80] });
+
+    expect(paths).toEqual([]);
   });
 
   test('leave one card when there is only one way', async () => {

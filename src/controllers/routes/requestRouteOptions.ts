@@ -54,7 +54,7 @@ export async function requestRouteOptions(
     for (const via of getOffsetWaypoints(shortest)) {
       offsetRoutes.push(...(await requestScoredRoutes(via)));
     }
-    routes = addOffsetRoutes(routes, offsetRoutes, shortest);
+    routes = addOffsetRoutes(routes, offsetRoutes);
   }
   const viaNames = chooseViaNames(routes);
   return routes.map((route, index) => ({ ...route, viaName: viaNames[index] }));

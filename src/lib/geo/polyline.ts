@@ -16,6 +16,15 @@ export function getLengthM(from: PlanarPoint, to: PlanarPoint): number {
   return Math.sqrt(dx * dx + dy * dy);
 }
 
+export function getDotProduct(a: PlanarPoint, b: PlanarPoint): number {
+  return a[0] * b[0] + a[1] * b[1];
+}
+
+/** Positive when `b` points to the left of `a`. */
+export function getCrossProduct(a: PlanarPoint, b: PlanarPoint): number {
+  return a[0] * b[1] - a[1] * b[0];
+}
+
 export function interpolatePoint(
   from: PlanarPoint,
   to: PlanarPoint,

@@ -1,13 +1,13 @@
 import { getBearingDeg, offsetPosition, type LatLon } from '../geo/coordinates';
 import { GOALS } from '../sun/goal';
-import { rankRoutes } from './ranking';
+import { findShortestRoute, rankRoutes } from './ranking';
 import { measureGeometry } from './routeGeometry';
 import type { RouteOption, RoutePath } from './routeOption';
 import { isSameRoute } from './routeOverlap';
 
 export const ROUTE_COUNT = 3;
 const WAYPOINT_OFFSET_M = 80;
-const MAX_OFFSET_DETOUR_RATIO = 1.5;
+export const MAX_OFFSET_DETOUR_RATIO = 1.5;
 
 /** Returns the waypoints 80 m to the left and to the right of the path's midpoint. */
 export function getOffsetWaypoints({ geometry }: RoutePath): LatLon[] {
@@ -23,43 +23,49 @@ function getSunDistanceM({ sunFraction, distanceM }: RouteOption): number {
   return sunFraction * distanceM;
 }
 
-function isAcceptable(candidate: RouteOption, shortest: RouteOption): boolean {
-  // A long detour can have a lower share of sun and still more minutes in it.
-  const isFalselyShadier =
-    candidate.sunFraction < shortest.sunFraction &&
-    getSunDistanceM(candidate) > getSunDistanceM(shortest);
-  return (
-    !isFalselyShadier &&
-    candidate.distanceM <= shortest.distanceM * MAX_OFFSET_DETOUR_RATIO
-  );
+/** Returns the routes that deserve a card beside the shortest of them. */
+function getAcceptableRoutes(routes: readonly RouteOption[]): RouteOption[] {
+  const shortest = findShortestRoute(routes);
+  return routes.filter(route => {
+    // A long detour can have a lower share of sun and still more minutes in it.
+    const isFalselyShadier =
+      route.sunFraction < shortest.sunFraction &&
+      getSunDistanceM(route) > getSunDistanceM(shortest);
+    return (
+      !isFalselyShadier &&
+      route.distanceM <= shortest.distanceM * MAX_OFFSET_DETOUR_RATIO
+    );
+  });
 }
 
+/** Appends each candidate that differs from the routes so far and leaves all of them acceptable. */
 function appendDistinctRoutes(
   routes: readonly RouteOption[],
   candidates: readonly RouteOption[],
 ): RouteOption[] {
-  return candidates.reduce(
-    (selected, candidate) =>
-      selected.length < ROUTE_COUNT &&
-      !selected.some(
-        route => route === candidate || isSameRoute(route, candidate),
-      )
-        ? [...selected, candidate]
-        : selected,
-    [...routes],
-  );
+  let selected = [...routes];
+  for (const candidate of candidates) {
+    const extended = [...selected, candidate];
+    if (
+      extended.length <= ROUTE_COUNT &&
+      !selected.includes(candidate) &&
+      getAcceptableRoutes(extended).length === extended.length &&
+      !selected.some(route => isSameRoute(route, candidate))
+    ) {
+      selected = extended;
+    }
+  }
+  return selected;
 }
 
 /**
- * Returns up to three distinct routes of `alternatives`, which starts with the
- * shortest. Of two that count as one, the better for a goal stands for both.
+ * Returns up to three distinct routes of `alternatives`. Of two that count as
+ * one, the better for a goal stands for both.
  */
 export function selectDistinctRoutes(
   alternatives: readonly RouteOption[],
 ): RouteOption[] {
-  const acceptable = alternatives.filter(route =>
-    isAcceptable(route, alternatives[0]),
-  );
+  const acceptable = getAcceptableRoutes(alternatives);
   const extremes = GOALS.map(goal => rankRoutes(acceptable, goal)[0]);
   return appendDistinctRoutes([], [...extremes, ...acceptable]);
 }
@@ -68,12 +74,9 @@ export function selectDistinctRoutes(
 export function addOffsetRoutes(
   routes: readonly RouteOption[],
   offsetRoutes: readonly RouteOption[],
-  shortest: RouteOption,
 ): RouteOption[] {
   return appendDistinctRoutes(
     routes,
-    offsetRoutes
-      .filter(route => isAcceptable(route, shortest))
-      .sort((a, b) => a.distanceM - b.distanceM),
+    [...offsetRoutes].sort((a, b) => a.distanceM - b.distanceM),
   );
 }

@@ -47,6 +47,13 @@ export function rankRoutes<Route extends RouteScore>(
   );
 }
 
+/** `routes` must not be empty. */
+export function findShortestRoute(routes: readonly RouteOption[]): RouteOption {
+  return routes.reduce((best, candidate) =>
+    candidate.distanceM < best.distanceM ? candidate : best,
+  );
+}
+
 export function getRouteFigures(route: RouteScore, goal: Goal): RouteFigures {
   const durationMin = Math.max(1, Math.round(route.durationS / 60));
   const sunPercent = Math.round(route.sunFraction * 100);
@@ -65,9 +72,7 @@ export function compareWithShortest(
   routes: readonly RouteOption[],
   goal: Goal,
 ): RouteComparison {
-  const shortest = routes.reduce((best, candidate) =>
-    candidate.distanceM < best.distanceM ? candidate : best,
-  );
+  const shortest = findShortestRoute(routes);
   const figures = getRouteFigures(route, goal);
   const reference = getRouteFigures(shortest, goal);
   return {

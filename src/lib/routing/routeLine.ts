@@ -1,6 +1,7 @@
 import {
   getCumulativeLengthsM,
   getDirection,
+  getDotProduct,
   getLengthM,
   interpolatePoint,
 } from '../geo/polyline';
@@ -13,6 +14,9 @@ import type { Traversal } from './sidewalkSearch';
 /** A turn sharper than about 110 degrees, beside a segment this short, is an overshoot. */
 const MAX_SPIKE_COSINE = -0.35;
 const MAX_SPIKE_LENGTH_M = 8;
+/** So is a reversal, sharper than about 160 degrees, beside a segment this short. */
+const MAX_REVERSAL_COSINE = -0.94;
+const MAX_REVERSAL_LENGTH_M = 30;
 /** A walker steps across a gap this narrow rather than go this many times as far around it. */
 const MAX_SHORTCUT_LENGTH_M = 9;
 const MIN_HOOK_RATIO = 1.7;
@@ -39,12 +43,14 @@ export interface RouteLine {
 
 function isSpike(before: PlanarPoint, tip: PlanarPoint, after: PlanarPoint) {
   const shorterM = Math.min(getLengthM(before, tip), getLengthM(tip, after));
-  if (shorterM > MAX_SPIKE_LENGTH_M) {
+  if (shorterM > MAX_REVERSAL_LENGTH_M) {
     return false;
   }
   const inbound = getDirection(before, tip);
   const outbound = getDirection(tip, after);
-  return inbound[0] * outbound[0] + inbound[1] * outbound[1] < MAX_SPIKE_COSINE;
+  const maxCosine =
+    shorterM > MAX_SPIKE_LENGTH_M ? MAX_REVERSAL_COSINE : MAX_SPIKE_COSINE;
+  return getDotProduct(inbound, outbound) < maxCosine;
 }
 
 /** Returns the first of `kept` from which the line hooks or loops back to `vertex`, or -1. */

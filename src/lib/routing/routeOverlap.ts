@@ -10,7 +10,7 @@ import type { RoutePath } from './routeOption';
 /** Less than the distance between the two sidewalks of a street. */
 const SAME_LINE_TOLERANCE_M = 2.5;
 const OVERLAP_SAMPLE_COUNT = 50;
-const MIN_SAME_ROUTE_OVERLAP = 0.9;
+export const MIN_SAME_ROUTE_OVERLAP = 0.9;
 
 type Line = Pick<RoutePath, 'geometry' | 'distanceM'>;
 

@@ -1,9 +1,10 @@
-import {
-  findNearestPoint,
-  getCumulativeLengthsM,
-  getLengthM,
-} from '../geo/polyline';
+import { getLengthM } from '../geo/polyline';
 import type { PlanarPoint } from '../geo/projection';
+import {
+  findNearestEdge,
+  MAX_SNAP_DISTANCE_M,
+  type EdgeMatch,
+} from './nearestEdge';
 import { RoutingError } from './RoutingError';
 import {
   getOtherEnd,
@@ -13,64 +14,23 @@ import {
   type StreetGraph,
 } from './streetGraph';
 
-export const MAX_SNAP_DISTANCE_M = 200;
 /** A component shorter than this share of the longest one is an isolated fragment. */
 const MIN_NETWORK_SHARE = 0.25;
-/** A tunnel or an avoided road is snapped to only when it is this much nearer. */
-const UNSUITABLE_WAY_PENALTY_M = 25;
+/** A wider corridor is loaded only to reach a way that is this much nearer to an end. */
+const MIN_CUT_OFF_GAIN_M = 25;
 /** A snapped point this close to a junction is that junction. */
 const JUNCTION_TOLERANCE_M = 1;
 
-export interface EdgeMatch {
-  edge: StreetEdge;
-  alongEdgeM: number;
-  /** The distance, plus the penalty of an unsuitable way. */
-  costM: number;
+interface Component {
+  edges: StreetEdge[];
+  lengthM: number;
 }
 
-/** Returns the point of `edges` that is nearest to `target`, within `maxDistanceM`. */
-export function findNearestEdge(
-  edges: readonly StreetEdge[],
-  target: PlanarPoint,
-  maxDistanceM: number,
-): EdgeMatch | null {
-  let match: EdgeMatch | null = null;
-  let reachM = maxDistanceM;
-  const x = target[0];
-  const y = target[1];
-  for (let index = 0; index < edges.length; index++) {
-    const edge = edges[index];
-    const start = edge.from.point;
-    const dx = start[0] - x;
-    const dy = start[1] - y;
-    const boundM = reachM + edge.lengthM;
-    if (dx * dx + dy * dy > boundM * boundM) {
-      continue;
-    }
-    const nearest = findNearestPoint(edge.points, target);
-    const isUnsuitable = edge.way.isCovered || edge.way.isAvoided;
-    const costM =
-      nearest.distanceM + (isUnsuitable ? UNSUITABLE_WAY_PENALTY_M : 0);
-    if (
-      nearest.distanceM <= reachM &&
-      (match === null || costM < match.costM)
-    ) {
-      const alongEdgeM =
-        getCumulativeLengthsM(edge.points)[nearest.segmentIndex] +
-        nearest.alongSegmentM;
-      match = { edge, alongEdgeM, costM };
-      reachM = Math.min(costM, maxDistanceM);
-    }
-  }
-  return match;
-}
-
-/** Returns the edges of each connected component that is not an isolated fragment. */
-function findNetworks(graph: StreetGraph): StreetEdge[][] {
+function findComponents(graph: StreetGraph): Component[] {
   const isVisited = new Uint8Array(graph.junctions.length);
 
-  function collectComponent(seed: Junction) {
-    const component = { edges: [] as StreetEdge[], lengthM: 0 };
+  function collectComponent(seed: Junction): Component {
+    const component: Component = { edges: [], lengthM: 0 };
     const stack = [seed];
     isVisited[seed.index] = 1;
     for (let junction = stack.pop(); junction; junction = stack.pop()) {
@@ -90,16 +50,55 @@ function findNetworks(graph: StreetGraph): StreetEdge[][] {
     return component;
   }
 
-  const components: ReturnType<typeof collectComponent>[] = [];
+  const components: Component[] = [];
   graph.junctions.forEach(junction => {
     if (!isVisited[junction.index]) {
       components.push(collectComponent(junction));
     }
   });
+  return components;
+}
+
+/** Returns the matches on the component, other than an isolated fragment, that is nearest to both ends. */
+function matchTripEnds(
+  components: readonly Component[],
+  origin: PlanarPoint,
+  destination: PlanarPoint,
+): { start: EdgeMatch; end: EdgeMatch } {
   const maxLengthM = Math.max(...components.map(({ lengthM }) => lengthM));
-  return components
+  const [best] = components
     .filter(({ lengthM }) => lengthM >= maxLengthM * MIN_NETWORK_SHARE)
-    .map(({ edges }) => edges);
+    .flatMap(({ edges }) => {
+      const start = findNearestEdge(edges, origin, MAX_SNAP_DISTANCE_M);
+      const end = findNearestEdge(edges, destination, MAX_SNAP_DISTANCE_M);
+      return start && end ? { start, end, costM: start.costM + end.costM } : [];
+    })
+    .sort((a, b) => a.costM - b.costM);
+  if (best === undefined) {
+    throw new RoutingError(
+      'noRoute',
+      `No connected network lies within ${MAX_SNAP_DISTANCE_M} m of origin and destination`,
+    );
+  }
+  return best;
+}
+
+/** Returns true when a way that `match` passes over for `target` may connect through unloaded streets. */
+function hasNearerCutOffWay(
+  components: readonly Component[],
+  target: PlanarPoint,
+  match: EdgeMatch,
+  mayContinue: (edge: StreetEdge) => boolean,
+): boolean {
+  const reachM = match.costM - MIN_CUT_OFF_GAIN_M;
+  return (
+    reachM > 0 &&
+    components.some(
+      ({ edges }) =>
+        findNearestEdge(edges, target, reachM) !== null &&
+        edges.some(mayContinue),
+    )
+  );
 }
 
 function insertJunction(
@@ -114,23 +113,26 @@ function insertJunction(
     : splitEdge(graph, edge, alongEdgeM);
 }
 
-/** Adds a junction to `graph` for each end of the trip, on one connected network. */
+/**
+ * Adds a junction to `graph` for each end of the trip, on one connected network.
+ * `mayContinue` accepts the edges that a wider corridor would follow further.
+ */
 export function snapTripEnds(
   graph: StreetGraph,
   origin: PlanarPoint,
   destination: PlanarPoint,
+  mayContinue: (edge: StreetEdge) => boolean,
 ): { start: Junction; end: Junction } {
-  const [best] = findNetworks(graph)
-    .flatMap(edges => {
-      const start = findNearestEdge(edges, origin, MAX_SNAP_DISTANCE_M);
-      const end = findNearestEdge(edges, destination, MAX_SNAP_DISTANCE_M);
-      return start && end ? { start, end, costM: start.costM + end.costM } : [];
-    })
-    .sort((a, b) => a.costM - b.costM);
-  if (best === undefined) {
+  const components = findComponents(graph);
+  const best = matchTripEnds(components, origin, destination);
+  // Otherwise a route would end on the wrong side of a river or a railway.
+  if (
+    hasNearerCutOffWay(components, origin, best.start, mayContinue) ||
+    hasNearerCutOffWay(components, destination, best.end, mayContinue)
+  ) {
     throw new RoutingError(
       'noRoute',
-      `No connected network lies within ${MAX_SNAP_DISTANCE_M} m of origin and destination`,
+      'origin or destination lies on ways that do not connect within the corridor',
     );
   }
   // A split keeps the first part of an edge, so the later point on a shared edge goes first.

@@ -1,9 +1,12 @@
 import {
   findNearestPoint,
+  getCrossProduct,
   getDirection,
+  getDotProduct,
   getPointAtLength,
 } from '../geo/polyline';
 import type { PlanarPoint } from '../geo/projection';
+import { findNearestEdge } from './nearestEdge';
 import type { PlacedTraversal, RouteLine } from './routeLine';
 import type {
   DistanceRange,
@@ -11,7 +14,6 @@ import type {
   RouteStep,
   StreetSide,
 } from './routeOption';
-import { findNearestEdge } from './snapping';
 import type { StreetEdge } from './streetGraph';
 
 /** A shorter stretch is a jog, and joins the step before it. */
@@ -45,8 +47,7 @@ function findEdgesNearLine(
   { points }: RouteLine,
 ): StreetEdge[] {
   const axis = getDirection(points[0], points[points.length - 1]);
-  const getLeftM = (point: PlanarPoint) =>
-    point[1] * axis[0] - point[0] * axis[1];
+  const getLeftM = (point: PlanarPoint) => getCrossProduct(axis, point);
   const minLeftM = Math.min(...points.map(getLeftM)) - MAX_SIDEWALK_DISTANCE_M;
   const maxLeftM = Math.max(...points.map(getLeftM)) + MAX_SIDEWALK_DISTANCE_M;
   return edges.filter(({ from, lengthM }) => {
@@ -76,12 +77,9 @@ function findParallelStreet(
       edge.points[segmentIndex],
       edge.points[segmentIndex + 1],
     );
-    const cosine = heading[0] * axis[0] + heading[1] * axis[1];
-    if (Math.abs(cosine) >= MIN_PARALLEL_COSINE) {
-      const leftM =
-        heading[0] * (middle[1] - point[1]) -
-        heading[1] * (middle[0] - point[0]);
-      const side = leftM > 0 ? 'left' : 'right';
+    if (Math.abs(getDotProduct(heading, axis)) >= MIN_PARALLEL_COSINE) {
+      const outward = getDirection(point, middle);
+      const side = getCrossProduct(heading, outward) > 0 ? 'left' : 'right';
       return {
         streetName: edge.way.name,
         side: edge.way.sidewalks === 'centerline' ? null : side,
@@ -117,8 +115,8 @@ function getTurnDeg(line: RouteLine, before: Stretch, after: Stretch): number {
     getPointAt(line, Math.min(after.endM, after.startM + HEADING_LENGTH_M)),
   );
   const turnRad = Math.atan2(
-    inbound[0] * outbound[1] - inbound[1] * outbound[0],
-    inbound[0] * outbound[0] + inbound[1] * outbound[1],
+    getCrossProduct(inbound, outbound),
+    getDotProduct(inbound, outbound),
   );
   return (turnRad * 180) / Math.PI;
 }

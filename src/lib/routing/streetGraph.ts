@@ -94,22 +94,24 @@ export async function buildStreetGraph(
     const { nodeIds, positions, crossingNodeIds } = way;
     const lastIndex = nodeIds.length - 1;
     let points = [toPlanar(positions[0])];
-    let from = getJunction(nodeIds[0], points[0]);
+    let fromNodeId = nodeIds[0];
+    let from = getJunction(fromNodeId, points[0]);
     for (let index = 1; index <= lastIndex; index++) {
       const nodeId = nodeIds[index];
       const point = toPlanar(positions[index]);
       points.push(point);
-      // A closed way is also cut before its last node, so that no edge is a loop.
+      // A way is also cut before it returns to `from`, so that no edge is a loop.
       if (
         index === lastIndex ||
         sharedNodeIds.has(nodeId) ||
-        nodeIds[index + 1] === nodeIds[0]
+        nodeIds[index + 1] === fromNodeId
       ) {
         const to = getJunction(nodeId, point);
         to.isCrossing ||= crossingNodeIds.includes(nodeId);
         if (to !== from) {
           addEdge(graph, way, from, to, points);
         }
+        fromNodeId = nodeId;
         from = to;
         points = [point];
       }

@@ -2,8 +2,8 @@ import type { LatLon } from '../geo/coordinates';
 import { findNearestPoint } from '../geo/polyline';
 import { createProjection } from '../geo/projection';
 import type { StreetWay } from '../osm/streets';
+import { MAX_SNAP_DISTANCE_M } from './nearestEdge';
 import type { RoutePath } from './routeOption';
-import { MAX_SNAP_DISTANCE_M } from './snapping';
 
 /** Returns the name of the nearest named street above ground, within snapping distance. */
 export function findNearestStreetName(

@@ -5,7 +5,7 @@ import type { RoutingMap } from './routingMap';
 import { createSidewalkGraph } from './sidewalkGraph';
 import { snapTripEnds } from './snapping';
 import { buildStreetGraph, type StreetEdge } from './streetGraph';
-import type { Trip } from './trip';
+import { MAX_CORRIDOR_RADIUS_M, type Trip } from './trip';
 
 /** Builds the graphs that every search of `trip` shares. Rejects when it has no route. */
 export async function buildTripNetwork(
@@ -27,7 +27,12 @@ export async function buildTripNetwork(
     yieldIfDue,
   );
   await yieldIfDue();
-  const { start, end } = snapTripEnds(graph, origin, destination);
+  const { start, end } = snapTripEnds(
+    graph,
+    origin,
+    destination,
+    edge => corridorRadiusM < MAX_CORRIDOR_RADIUS_M && !containsEdge(edge),
+  );
   await yieldIfDue();
   const treeToEnd = await buildPathTree(graph, end, containsEdge, yieldIfDue);
   if (treeToEnd.lengthsM[start.index] === Infinity) {

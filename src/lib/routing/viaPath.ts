@@ -1,15 +1,21 @@
+import { getLengthM } from '../geo/polyline';
 import type { PlanarPoint } from '../geo/projection';
+import { MAX_OFFSET_DETOUR_RATIO } from './alternatives';
 import {
   buildPathTree,
   getPathToRoot,
   type PathTree,
 } from './centerlineSearch';
-import { findNearestEdge, MAX_SNAP_DISTANCE_M } from './snapping';
+import { findNearestEdge, MAX_SNAP_DISTANCE_M } from './nearestEdge';
+import { MIN_SAME_ROUTE_OVERLAP } from './routeOverlap';
 import { getOtherEnd, type Junction, type StreetEdge } from './streetGraph';
 import type { TripNetwork } from './tripNetwork';
 
 /** How many of the ways nearest to a waypoint are tried. */
-const MAX_VIA_ATTEMPTS = 5;
+const MAX_VIA_ATTEMPTS = 20;
+/** About the width of an avenue, which a path could go up on one side and down on the other. */
+const MAX_HAIRPIN_WIDTH_M = 25;
+const MIN_HAIRPIN_LENGTH_M = 75;
 
 /** Drops each stretch that returns to a junction it has passed: A-B-C-B-D becomes A-B-D. */
 function removeSpurs(
@@ -32,6 +38,26 @@ function removeSpurs(
   return keptEdges;
 }
 
+/** Returns true when the path comes back to where it has been, by a hairpin that is not on the shortest path. */
+function hasHairpin(
+  start: Junction,
+  edges: readonly StreetEdge[],
+  shortestEdges: ReadonlySet<StreetEdge>,
+): boolean {
+  const visits = [{ junction: start, detourM: 0 }];
+  return edges.some(edge => {
+    const last = visits[visits.length - 1];
+    const junction = getOtherEnd(edge, last.junction);
+    const detourM = last.detourM + (shortestEdges.has(edge) ? 0 : edge.lengthM);
+    visits.push({ junction, detourM });
+    return visits.some(
+      visit =>
+        detourM - visit.detourM > MIN_HAIRPIN_LENGTH_M &&
+        getLengthM(visit.junction.point, junction.point) < MAX_HAIRPIN_WIDTH_M,
+    );
+  });
+}
+
 /** Returns the shortest path from start to end that runs the length of `edge`. */
 function getPathThrough(
   edge: StreetEdge,
@@ -49,9 +75,14 @@ function getPathThrough(
   ];
 }
 
+function getTotalLengthM(edges: readonly StreetEdge[]): number {
+  return edges.reduce((sumM, edge) => sumM + edge.lengthM, 0);
+}
+
 /**
- * Returns the edges of a path past `via` that differs from the shortest one
- * once its spurs are removed, or null when the ways near `via` give none.
+ * Returns the edges of the path nearest to `via` that is worth a card: within
+ * the detour limit, unlike the shortest path, and without spurs or hairpins.
+ * Returns null when the ways near `via` give none.
  */
 export async function findViaEdges(
   via: PlanarPoint,
@@ -60,9 +91,24 @@ export async function findViaEdges(
 ): Promise<Set<StreetEdge> | null> {
   const treeToStart = await buildPathTree(graph, start, isUsable, yieldIfDue);
   const shortestEdges = new Set(getPathToRoot(treeToEnd, start));
-  const candidates = graph.edges.filter(
+  const shortestM = treeToEnd.lengthsM[start.index];
+  const maxLengthM = shortestM * MAX_OFFSET_DETOUR_RATIO;
+  const isInRange = ({ index }: Junction) =>
+    treeToStart.lengthsM[index] + treeToEnd.lengthsM[index] <= maxLengthM;
+
+  function isAcceptable(edges: readonly StreetEdge[]): boolean {
+    const sharedEdges = edges.filter(edge => shortestEdges.has(edge));
+    return (
+      getTotalLengthM(edges) <= maxLengthM &&
+      getTotalLengthM(sharedEdges) < shortestM * MIN_SAME_ROUTE_OVERLAP &&
+      !hasHairpin(start, edges, shortestEdges)
+    );
+  }
+
+  let candidates = graph.edges.filter(
     edge =>
-      treeToStart.lengthsM[edge.from.index] < Infinity &&
+      isInRange(edge.from) &&
+      isInRange(edge.to) &&
       !shortestEdges.has(edge) &&
       isUsable(edge),
   );
@@ -71,14 +117,13 @@ export async function findViaEdges(
     if (match === null) {
       break;
     }
-    const edges = removeSpurs(
-      start,
-      getPathThrough(match.edge, treeToStart, treeToEnd),
-    );
-    if (edges.some(edge => !shortestEdges.has(edge))) {
+    const path = getPathThrough(match.edge, treeToStart, treeToEnd);
+    const edges = removeSpurs(start, path);
+    if (isAcceptable(edges)) {
       return new Set(edges);
     }
-    candidates.splice(candidates.indexOf(match.edge), 1);
+    candidates = candidates.filter(edge => edge !== match.edge);
+    await yieldIfDue();
   }
   return null;
 }
