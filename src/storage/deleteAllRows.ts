@@ -12,6 +12,9 @@ export async function deleteAllRows(database: Database): Promise<void> {
       await executor.execute(`DELETE FROM "${name}"`);
     }
   });
-  // Deleted rows stay readable in the file's free pages until it is rebuilt.
+}
+
+/** Rebuilds the file, because deleted rows stay readable in its free pages. */
+export async function vacuumDatabase(database: Database): Promise<void> {
   await database.execute('VACUUM');
 }

@@ -209,3 +209,33 @@ test('a second attempt finishes a deletion that failed', async () => {
 
   expect(await listTablesWithRows(services)).toEqual([]);
 });
+
+test('keeps the plants and the destinations on screen when their rows remain', async () => {
+  const { services, controllers, deleteAllData } = await startUsedApp();
+  services.database.setFailurePattern(/./);
+
+  await expect(deleteAllData()).rejects.toThrow();
+
+  expect(controllers.island.store.getState().plants).toHaveLength(1);
+  expect(controllers.recentDestinations.store.getState().places).toHaveLength(
+    1,
+  );
+});
+
+test('empties the island when only the rebuild of the file fails', async () => {
+  const { services, controllers, deleteAllData } = await startUsedApp();
+  services.database.setFailurePattern(/VACUUM/);
+
+  await expect(deleteAllData()).rejects.toThrow();
+
+  expect(controllers.island.store.getState().plants).toEqual([]);
+});
+
+test('leaves no plant from a purchase that is still pending', async () => {
+  const { controllers, deleteAllData } = await startUsedApp();
+  const { island } = controllers;
+
+  await Promise.all([island.buyPlant('clover', 2), deleteAllData()]);
+
+  expect(island.store.getState().plants).toEqual([]);
+});

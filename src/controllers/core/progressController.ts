@@ -21,7 +21,7 @@ interface Dependencies {
   database: Database;
 }
 
-/** Publishes what the walker has earned. Whoever writes walks or rays calls `reload`. */
+/** Publishes what the walker has earned. Whoever writes walks calls `reload`. */
 export async function createProgressController({
   clock,
   database,
@@ -37,7 +37,12 @@ export async function createProgressController({
 
   const initialProgress = await readProgress();
   const store = createStore(() => initialProgress);
-  return { store, reload: async () => store.setState(await readProgress()) };
+  return {
+    store,
+    reload: async () => store.setState(await readProgress()),
+    /** For a caller that read `wallet` in the transaction that changed it. */
+    publishWallet: (wallet: Wallet) => store.setState({ wallet }),
+  };
 }
 
 export type ProgressController = Awaited<

@@ -1,4 +1,3 @@
-import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { getReachedStage } from '../../lib/island/growth';
 import { findPlantAt, type Plant } from '../../lib/island/plant';
@@ -54,18 +53,12 @@ export async function createIslandController({
     plants: initialPlants,
     plantingPlotIndex: null,
   }));
-  const enqueue = pLimit(1);
-  let resetCount = 0;
 
   /** Runs `work` in a transaction, and publishes the plants and the wallet that it commits. */
-  function write<Result>(
+  async function runWrite<Result>(
     work: (executor: SqlExecutor) => Promise<Result>,
   ): Promise<Result | 'failed'> {
-    const resetCountAtCall = resetCount;
-    return enqueue(async () => {
-      if (resetCount !== resetCountAtCall) {
-        return 'failed' as const;
-      }
+    try {
       const { result, plants, wallet } = await database.transaction(
         async executor => ({
           result: await work(executor),
@@ -73,12 +66,12 @@ export async function createIslandController({
           wallet: await readWallet(executor),
         }),
       );
-      if (resetCount === resetCountAtCall) {
-        store.setState({ plants });
-        progress.store.setState({ wallet });
-      }
+      store.setState({ plants });
+      progress.publishWallet(wallet);
       return result;
-    }).catch(() => 'failed' as const);
+    } catch {
+      return 'failed';
+    }
   }
 
   /** Stores each stage as it is reached, so that setting the clock back cannot undo it. */
@@ -88,7 +81,7 @@ export async function createIslandController({
       .getState()
       .plants.filter(plant => getReachedStage(plant, nowMs) !== plant.stage);
     if (grownPlants.length > 0) {
-      await write(async executor => {
+      await runWrite(async executor => {
         for (const plant of grownPlants) {
           await updatePlantStage(
             executor,
@@ -105,7 +98,7 @@ export async function createIslandController({
     speciesId: SpeciesId,
     plotIndex: number,
   ): Promise<PurchaseResult> {
-    const result = await write<PurchaseResult>(async executor => {
+    const result = await runWrite<PurchaseResult>(async executor => {
       const species = getSpecies(speciesId);
       const plants = await listPlants(executor);
       const blocker = getPurchaseBlocker(species, {
@@ -140,7 +133,7 @@ export async function createIslandController({
 
   /** Swaps with the plant on `plotIndex`, if any. A repeated call changes nothing. */
   function movePlant(plantId: string, plotIndex: number): Promise<WriteResult> {
-    return write(async executor => {
+    return runWrite(async executor => {
       const plant = (await listPlants(executor)).find(
         ({ id }) => id === plantId,
       );
@@ -152,7 +145,7 @@ export async function createIslandController({
   }
 
   function removePlant(plantId: string): Promise<WriteResult> {
-    return write(async executor => {
+    return runWrite(async executor => {
       await deletePlant(executor, plantId);
       return 'saved' as const;
     });
@@ -171,11 +164,7 @@ export async function createIslandController({
     movePlant,
     removePlant,
     finishPlanting: () => store.setState({ plantingPlotIndex: null }),
-    /** Drops the queued writes and empties the memory. */
-    reset(): void {
-      resetCount += 1;
-      store.setState({ plants: [], plantingPlotIndex: null });
-    },
+    reset: () => store.setState({ plants: [], plantingPlotIndex: null }),
   };
 }
 

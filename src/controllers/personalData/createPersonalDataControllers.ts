@@ -8,19 +8,20 @@ import { createRecapController } from './recapController';
 import { createReminderController } from './reminderController';
 
 /** Each comes before the controllers that it loads data through. */
-const RESETTABLE_NAMES = [
+const WORKER_NAMES = [
   'walkTracker',
   'routePlanner',
   'shadowLayer',
   'tileLoader',
   'placeSearch',
-  'recentDestinations',
   'currentWeather',
-  'island',
 ] as const;
 
 type Dependencies = CoreDependencies &
-  Record<(typeof RESETTABLE_NAMES)[number], Resettable>;
+  Record<
+    (typeof WORKER_NAMES)[number] | 'island' | 'recentDestinations',
+    Resettable
+  >;
 
 export function createPersonalDataControllers(dependencies: Dependencies) {
   const recap = createRecapController(dependencies);
@@ -29,11 +30,8 @@ export function createPersonalDataControllers(dependencies: Dependencies) {
   const dataDeletion = createDeletionController({
     ...dependencies,
     reminder,
-    resettables: [
-      ...RESETTABLE_NAMES.map(name => dependencies[name]),
-      recap,
-      dataExport,
-    ],
+    workers: [...WORKER_NAMES.map(name => dependencies[name]), dataExport],
+    rowCaches: [dependencies.island, dependencies.recentDestinations, recap],
   });
   return { recap, reminder, dataExport, dataDeletion };
 }

@@ -1,7 +1,7 @@
 import { settingsSchema } from '../../lib/settings/settings';
 import type { Database } from '../../services/Database';
 import type { KeyValueStore } from '../../services/device';
-import { deleteAllRows } from '../../storage/deleteAllRows';
+import { deleteAllRows, vacuumDatabase } from '../../storage/deleteAllRows';
 import { writeEntitlement } from '../../storage/entitlementRepository';
 import { generateUuid } from '../../storage/generateUuid';
 import type { GoalController } from '../core/goalController';
@@ -22,9 +22,19 @@ interface Dependencies {
   keyValueStore: KeyValueStore;
   progress: ProgressController;
   reminder: ReminderController;
-  /** In the order in which to reset them. */
-  resettables: readonly Resettable[];
+  /** Reset after the deletion, so that a failed one leaves their rows on screen. */
+  rowCaches: readonly Resettable[];
   settings: SettingsController;
+  /** Reset in this order before the deletion, so that none stores anything after it. */
+  workers: readonly Resettable[];
+}
+
+async function resetControllers(
+  controllers: readonly Resettable[],
+): Promise<void> {
+  for (const controller of controllers) {
+    await controller.reset();
+  }
 }
 
 export function createDeletionController({
@@ -34,8 +44,9 @@ export function createDeletionController({
   keyValueStore,
   progress,
   reminder,
-  resettables,
+  rowCaches,
   settings,
+  workers,
 }: Dependencies) {
   async function resetKeyValueStore(): Promise<void> {
     const defaultSettings = settingsSchema.parse({
@@ -54,13 +65,13 @@ export function createDeletionController({
 
   /** Every step is idempotent, so a second call completes a deletion that failed. */
   async function deleteAllData(): Promise<void> {
-    for (const controller of resettables) {
-      await controller.reset();
-    }
+    await resetControllers(workers);
     await deleteAllRows(database);
+    await resetControllers(rowCaches);
     await progress.reload();
     await reminder.setEnabled(false);
     await resetKeyValueStore();
+    await vacuumDatabase(database);
   }
 
   return { deleteAllData };
