@@ -68,6 +68,17 @@ test('removes a plant after a confirmation', async ({ page }) => {
   await expect(getButton(page, 'Plot 22, empty')).toBeVisible();
 });
 
+test('a tap on the top of a tall plant selects that plant', async ({
+  page,
+}) => {
+  await openIsland(page, 'full-island');
+  const { x, y, width, height } = (await getPlot(page, 6).boundingBox())!;
+
+  await page.touchscreen.tap(x + width / 2, y - height / 4);
+
+  await expect(page.getByRole('heading', { name: 'Sunflower' })).toBeVisible();
+});
+
 test.describe('on a small phone', () => {
   test.use({ viewport: { width: 320, height: 568 } });
 

@@ -91,7 +91,7 @@ export const IslandPortrait = memo(function IslandPortraitView({
     const { model } = getSpecies(speciesId);
     const [x, y] = PLOT_POINTS[PLOT_INDEXES[index]];
     return createGroup(
-      { x, y, scale: getSceneScale(model) },
+      { x, y, scale: getSceneScale(model, 'blooming') },
       ...createPlantDrawing(model, 'blooming'),
     );
   });

@@ -5,7 +5,7 @@ import {
   PLANT_SHADOW,
 } from '../../lib/art/plants/plantDrawing';
 import { PLANT_BOX } from '../../lib/art/plants/plantModel';
-import type { Stage } from '../../lib/island/plant';
+import { isYoungStage, type Stage } from '../../lib/island/plant';
 import { getSpecies, type SpeciesId } from '../../lib/island/species';
 import { SvgDrawing } from './SvgDrawing';
 
@@ -24,11 +24,10 @@ export const PlantPortrait = memo(function PlantPortraitView({
   size,
 }: Props) {
   const { model } = getSpecies(speciesId);
-  const isYoung = stage === 'seed' || stage === 'sprout';
   return (
     <SvgDrawing
       drawing={[...PLANT_SHADOW, ...createPlantDrawing(model, stage)]}
-      viewBox={isYoung ? YOUNG_VIEW_BOX : PLANT_BOX}
+      viewBox={isYoungStage(stage) ? YOUNG_VIEW_BOX : PLANT_BOX}
       width={size}
     />
   );

@@ -20,8 +20,6 @@ const LIFT_HEIGHT = 7;
 const DROP_HEIGHT = 70;
 const DRIFT_DISTANCE = 2.2;
 const DRIFT_PERIOD_S = 47;
-/** Seeds and sprouts are the same size for every species. */
-const YOUNG_SCALE = 0.62;
 const SWAY_RADIANS: Record<Stage, number> = {
   seed: 0,
   sprout: 0.02,
@@ -66,8 +64,7 @@ export const PlantSprite = memo(function PlantSpriteView({
     y.value = withTiming(isLifted ? plotY - LIFT_HEIGHT : plotY, MOVE_TIMING);
   }, [x, y, plotX, plotY, isLifted]);
 
-  const scale =
-    stage === 'seed' || stage === 'sprout' ? YOUNG_SCALE : getSceneScale(model);
+  const scale = getSceneScale(model, stage);
   const phase = (driftSeed % 997) / 997;
   const transform = useDerivedValue(() => {
     const drop = dropProgress?.value ?? 1;

@@ -4,11 +4,13 @@ import {
   StyleSheet,
   View,
   type LayoutRectangle,
+  type ViewStyle,
 } from 'react-native';
 import type { Box } from '../../lib/art/paths';
-import { findPlantAt } from '../../lib/island/plant';
+import { findPlantAt, type Plant } from '../../lib/island/plant';
 import {
   fitScene,
+  getCrownBox,
   PET_BOX,
   PLOT_BOXES,
   type SceneFit,
@@ -17,27 +19,30 @@ import { radii } from '../../styles/tokens';
 import type { IslandContent } from './IslandLayer';
 import { formatMood, formatStage } from './islandText';
 
-interface SceneButtonProps {
-  label: string;
-  box: Box;
-  fit: SceneFit;
-  onPress(): void;
-}
-
-/** An invisible button over a part of the canvas, which lights up while pressed. */
-function SceneButton({ label, box, fit, onPress }: SceneButtonProps) {
-  const frame = {
+function getFrameStyle(box: Box, fit: SceneFit): ViewStyle {
+  return {
+    position: 'absolute',
     left: fit.x + box.x * fit.scale,
     top: fit.y + box.y * fit.scale,
     width: box.width * fit.scale,
     height: box.height * fit.scale,
   };
+}
+
+interface SceneButtonProps {
+  label: string;
+  frameStyle: ViewStyle;
+  onPress(): void;
+}
+
+/** An invisible button over a part of the canvas, which lights up while pressed. */
+function SceneButton({ label, frameStyle, onPress }: SceneButtonProps) {
   return (
     <Pressable
       role="button"
       aria-label={label}
       onPress={onPress}
-      style={[styles.button, frame]}
+      style={frameStyle}
     >
       {({ pressed }) => pressed && <View style={styles.highlight} />}
     </Pressable>
@@ -75,21 +80,36 @@ export function SceneButtons({
     return isMoving ? t('island.plot.moveTarget', { label }) : label;
   }
 
+  /** Extends a plot's button over its plant, which stands in front of the plots behind. */
+  function renderCrown(plant: Plant) {
+    const box = getCrownBox(plant, nowMs);
+    return (
+      box && (
+        <Pressable
+          key={plant.id}
+          aria-hidden
+          tabIndex={-1}
+          onPress={() => onPressPlot(plant.plotIndex)}
+          style={getFrameStyle(box, fit)}
+        />
+      )
+    );
+  }
+
   return (
     <>
       {PLOT_BOXES.map((box, plotIndex) => (
         <SceneButton
           key={plotIndex}
           label={getPlotLabel(plotIndex)}
-          box={box}
-          fit={fit}
+          frameStyle={getFrameStyle(box, fit)}
           onPress={() => onPressPlot(plotIndex)}
         />
       ))}
+      {!isMoving && plants.map(renderCrown)}
       <SceneButton
         label={formatMood(pet.petType, pet.mood)}
-        box={PET_BOX}
-        fit={fit}
+        frameStyle={getFrameStyle(PET_BOX, fit)}
         onPress={onPressPet}
       />
     </>
@@ -97,7 +117,6 @@ export function SceneButtons({
 }
 
 const styles = StyleSheet.create({
-  button: { position: 'absolute' },
   highlight: {
     flex: 1,
     borderRadius: radii.pill,

@@ -6,6 +6,11 @@ export const STAGES = ['seed', 'sprout', 'grown', 'blooming'] as const;
 
 export type Stage = (typeof STAGES)[number];
 
+/** A seed or a sprout is drawn low, at one size for every species. */
+export function isYoungStage(stage: Stage): boolean {
+  return stage === 'seed' || stage === 'sprout';
+}
+
 export interface Plant {
   id: string;
   speciesId: SpeciesId;

@@ -1,5 +1,9 @@
 /** Where things are on the island, in scene units. At a scale of 1, a unit is a point. */
 import type { Box, Point } from '../art/paths';
+import { getSceneScale, PLANT_BOX } from '../art/plants/plantModel';
+import { getGrowth } from './growth';
+import { isYoungStage, type Plant } from './plant';
+import { getSpecies } from './species';
 
 const SCENE_WIDTH = 320;
 /** The band from y = 0 that holds the plots and the pet. Nothing may cover it. */
@@ -41,6 +45,26 @@ export const PLOT_BOXES: readonly Box[] = PLOT_POINTS.map(([x, y]) => ({
   width: PLOT_WIDTH,
   height: PLOT_HEIGHT,
 }));
+
+/** Rows are staggered by half a plot, so a crown this wide takes the taps nearest to its own stem. */
+const CROWN_WIDTH = PLOT_WIDTH / 2;
+
+/** Returns the part of `plant` that stands above its plot's box, or null for a seed or a sprout. */
+export function getCrownBox(plant: Plant, nowMs: number): Box | null {
+  const { visibleStage } = getGrowth(plant, nowMs);
+  if (isYoungStage(visibleStage)) {
+    return null;
+  }
+  const { model } = getSpecies(plant.speciesId);
+  const plantHeight = -PLANT_BOX.y * getSceneScale(model, visibleStage);
+  const [x, y] = PLOT_POINTS[plant.plotIndex];
+  return {
+    x: x - CROWN_WIDTH / 2,
+    y: y - plantHeight,
+    width: CROWN_WIDTH,
+    height: plantHeight - PLOT_HEIGHT_ABOVE_ROOT,
+  };
+}
 
 /** The pet keeps to a ledge below the plots, so that it never covers one. */
 export const PET_POINT: Point = [150, 308];

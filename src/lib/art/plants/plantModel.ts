@@ -1,3 +1,4 @@
+import { isYoungStage, type Stage } from '../../island/plant';
 import type { Drawing } from '../drawing';
 import type { Box } from '../paths';
 
@@ -28,8 +29,11 @@ export const POLLEN_COLOR = '#FFC531';
 export const IVORY_COLOR = '#FFFDF6';
 
 const SCENE_SCALES = { small: 0.52, medium: 0.58, large: 0.68 };
+const YOUNG_SCENE_SCALE = 0.62;
 
 /** Returns the scale from the plant's drawing to the island's scene units. */
-export function getSceneScale(model: PlantModel): number {
-  return SCENE_SCALES[model.sizeClass];
+export function getSceneScale(model: PlantModel, stage: Stage): number {
+  return isYoungStage(stage)
+    ? YOUNG_SCENE_SCALE
+    : SCENE_SCALES[model.sizeClass];
 }
