@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { AppText } from '../src/components/common/AppText';
 import { Button } from '../src/components/common/Button';
 import { Card } from '../src/components/common/Card';
+import { DoubleTapGuard } from '../src/components/common/DoubleTapGuard';
 import { createStylesHook } from '../src/styles/theme';
 import { radii, spacing } from '../src/styles/tokens';
 import type { FakeBilling } from './fakes/fakeBilling';
@@ -51,6 +52,7 @@ export function StoreSheet({ billing }: { billing: FakeBilling }) {
           onPress={() => sheet.close('cancelled')}
         />
       </View>
+      <DoubleTapGuard />
     </View>
   );
 }

@@ -1,3 +1,5 @@
+import { doubleTap } from './support/doubleTap';
+import { getPlot, openIsland } from './support/island';
 import { openPremiumScreen, requestTrial } from './support/premium';
 import {
   expect,
@@ -10,15 +12,15 @@ import {
 test('acceptance 10: a premium species opens Premium and is buyable after a trial purchase', async ({
   page,
 }) => {
-  await openScenario(page, 'rays-500');
-  await openTab(page, 'Island');
-  await getButton(page, 'Plot 3, empty').tap();
+  await openIsland(page, 'rays-500');
+  await getPlot(page, 3).tap();
 
   await page.getByLabel('Cherry tree, 180 rays, Premium').tap();
   await expect(page.getByText('Grow a rarer island')).toBeVisible();
   await requestTrial(page, 'Confirm purchase');
   await expect(page.getByText(/^Free trial until 17 September/)).toBeVisible();
-  await getButton(page, 'Continue').tap();
+  // A second tap must not reach Buy, which appears in the same place.
+  await doubleTap(getButton(page, 'Continue'));
   await getButton(page, 'Buy for 180 rays').tap();
 
   await expect(getButton(page, 'Plot 3, Cherry tree, seed')).toBeVisible();

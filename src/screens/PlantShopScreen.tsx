@@ -1,8 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import Flower2 from 'lucide-react-native/icons/flower-2';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { DoubleTapGuard } from '../components/common/DoubleTapGuard';
 import { Notice } from '../components/common/Notice';
 import { ScreenHeader } from '../components/common/ScreenHeader';
 import { WalletBadge } from '../components/common/WalletBadge';
@@ -25,21 +27,12 @@ export function PlantShopScreen({
   const plantCount = useStore(island.store, state => state.plants.length);
   const rays = useStore(progress.store, state => state.wallet.rays);
   const isPremium = useIsPremium();
+  const isFocused = useIsFocused();
   const [species, setSpecies] = useState(SPECIES_CATALOG[0]);
 
   // Chosen once, so that the purchase which fills the island does not bring up the full notice.
   const [plotIndex] = useState(() =>
     findEmptyPlot(island.store.getState().plants, route.params?.plotIndex),
-  );
-
-  const selectSpecies = useCallback(
-    (pressedSpecies: Species) => {
-      setSpecies(pressedSpecies);
-      if (isSpeciesLocked(pressedSpecies, isPremium)) {
-        navigation.navigate('Premium');
-      }
-    },
-    [navigation, isPremium],
   );
 
   const purchase = useAsyncAction(async () => {
@@ -52,6 +45,18 @@ export function PlantShopScreen({
     }
     return result;
   });
+
+  const { clearOutcome } = purchase;
+  const selectSpecies = useCallback(
+    (pressedSpecies: Species) => {
+      clearOutcome();
+      setSpecies(pressedSpecies);
+      if (isSpeciesLocked(pressedSpecies, isPremium)) {
+        navigation.navigate('Premium');
+      }
+    },
+    [navigation, isPremium, clearOutcome],
+  );
 
   return (
     <View style={styles.screen}>
@@ -85,6 +90,7 @@ export function PlantShopScreen({
         onBuy={purchase.run}
         onUnlock={() => navigation.navigate('Premium')}
       />
+      {isFocused && <DoubleTapGuard />}
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { createStylesHook } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -40,6 +41,7 @@ export function Dialog({ title, body, onRequestClose, children }: Props) {
           <View style={styles.actions}>{children}</View>
         </View>
       </ScrollView>
+      <DoubleTapGuard />
     </Modal>
   );
 }
