@@ -1,17 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setTimeout } from 'node:timers/promises';
+import { BackHandler, Platform } from 'react-native';
 import type { ScenarioName } from '../../dev/scenarios/arrangeScenarios';
 import { DAY_MS } from '../../src/lib/time/durations';
+import { pressButton } from '../support/buttons';
 import { renderApp } from '../support/renderApp';
 import { createTestServices } from '../support/testServices';
 
 /** The tab navigator ends a transition with a state update on a 32 ms timer. */
 const TAB_TRANSITION_MS = 80;
 const STAGE_LAYOUT = { x: 0, y: 100, width: 390, height: 550 };
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByLabelText(name));
-}
 
 async function openIsland(...scenarios: ScenarioName[]) {
   const services = await createTestServices({ scenarios });
@@ -23,6 +21,8 @@ async function openIsland(...scenarios: ScenarioName[]) {
   });
   return services;
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 test('invites the first walk on an empty island', async () => {
   await openIsland();
@@ -81,6 +81,20 @@ test('reports a move that cannot be saved', async () => {
   expect(await screen.findByText(/couldn’t be saved/)).toBeOnTheScreen();
 });
 
+test('Android’s back button clears the selection', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await openIsland('grown-island');
+  await pressButton('Plot 22, Daisy, seed');
+  const [, handleBackPress] = addListener.mock.lastCall!;
+
+  act(() => {
+    expect(handleBackPress({} as never)).toBe(true);
+  });
+
+  expect(screen.queryByLabelText('Move')).toBeNull();
+});
+
 test('disables Buy with the number of missing rays', async () => {
   await openIsland();
   await pressButton('Plot 1, empty');
@@ -107,4 +121,15 @@ test('reports a purchase that cannot be saved', async () => {
   await pressButton('Buy for 5 rays');
 
   expect(await screen.findByText(/Your rays are safe/)).toBeOnTheScreen();
+});
+
+test('clears a failed purchase when another species is selected', async () => {
+  const { database } = await openIsland('rays-50');
+  await pressButton('Plot 1, empty');
+  database.setFailurePattern(/INSERT INTO plants/);
+  await pressButton('Buy for 5 rays');
+
+  await pressButton('Crocus, 12 rays');
+
+  expect(screen.queryByText(/Your rays are safe/)).toBeNull();
 });

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
 import type { ScenarioName } from '../../dev/scenarios/arrangeScenarios';
 import { renderApp } from '../support/renderApp';
@@ -85,6 +86,26 @@ describe('Settings', () => {
     await pressControl('Restore purchases');
 
     expect(screen.getByText(/Tap to try again/)).toBeOnTheScreen();
+  });
+
+  test('announces the outcome of Restore to screen readers', async () => {
+    await openSettings('premium');
+
+    await pressControl('Restore purchases');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Premium is restored.',
+    );
+  });
+
+  test('forgets the outcome of Restore on the next visit', async () => {
+    await openSettings('premium');
+    await pressControl('Restore purchases');
+
+    await pressControl('Recap');
+    await pressControl('Settings');
+
+    expect(screen.queryByText('Premium is restored.')).toBeNull();
   });
 });
 

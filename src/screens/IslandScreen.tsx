@@ -101,9 +101,10 @@ export function IslandScreen({ navigation }: TabScreenProps<'Island'>) {
           />
         </View>
       </ScrollView>
-      {hasSelection && (
+      {selection.plant && (
         <View style={[styles.footer, styles.overlay]}>
           <SelectionPanel
+            plant={selection.plant}
             selection={selection}
             nowMs={nowMs}
             isCompact={isShortScreen}

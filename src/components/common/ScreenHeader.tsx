@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { MIN_TOUCH_SIZE, spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -17,6 +18,8 @@ interface Props {
 export function ScreenHeader({ title, onBack, accessory }: Props) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  // Between a back button and an accessory, a small phone has no room for the large title.
+  const isCompact = useIsShortScreen() && onBack !== undefined;
   return (
     <View style={[styles.header, { marginTop: insets.top }]}>
       {onBack && (
@@ -27,7 +30,11 @@ export function ScreenHeader({ title, onBack, accessory }: Props) {
           style={styles.back}
         />
       )}
-      <AppText role="heading" variant="title" style={styles.title}>
+      <AppText
+        role="heading"
+        variant={isCompact ? 'heading' : 'title'}
+        style={styles.title}
+      >
         {title}
       </AppText>
       {accessory}

@@ -39,7 +39,7 @@ export function PlantDetailsCard({
   const { speciesId } = plant;
   const reachedIndex = STAGES.indexOf(getReachedStage(plant, nowMs));
   return (
-    <Card isFloating aria-live="polite" style={styles.card}>
+    <Card isFloating style={styles.card}>
       <View style={styles.row}>
         <PlantTile
           speciesId={speciesId}

@@ -1,6 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Move from 'lucide-react-native/icons/move';
 import { useTranslation } from 'react-i18next';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import type { Plant } from '../../lib/island/plant';
 import { Button } from '../common/Button';
 import { Dialog } from '../common/Dialog';
 import { Notice } from '../common/Notice';
@@ -8,19 +10,21 @@ import { PlantDetailsCard } from './PlantDetailsCard';
 import type { PlantSelection } from './usePlantSelection';
 
 interface Props {
+  plant: Plant;
   selection: PlantSelection;
   nowMs: number;
   isCompact: boolean;
 }
 
 /** The selected plant's details, the prompt to move it, or the question before its removal. */
-export function SelectionPanel({ selection, nowMs, isCompact }: Props) {
+export function SelectionPanel({ plant, selection, nowMs, isCompact }: Props) {
   const { t } = useTranslation();
-  const { plant, mode, setMode } = selection;
-  if (!plant) {
-    return null;
-  }
+  const { mode, setMode } = selection;
   const name = t(`species.${plant.speciesId}.name`);
+  const movePrompt = t('island.moving', { name });
+  useAnnouncement(
+    mode === 'moving' ? movePrompt : t('island.details.announcement', { name }),
+  );
   const showDetails = () => setMode('details');
 
   if (mode === 'moving') {
@@ -29,7 +33,7 @@ export function SelectionPanel({ selection, nowMs, isCompact }: Props) {
         isFloating
         tone="positive"
         icon={Move}
-        title={t('island.moving', { name })}
+        title={movePrompt}
         action={{ label: t('common.cancel'), onPress: showDetails }}
       />
     );

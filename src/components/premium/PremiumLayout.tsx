@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStylesHook } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
@@ -20,18 +21,15 @@ export function PremiumLayout({ heading, footer, onClose, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const title = t(`premium.heading.${heading}.title`);
+  useAnnouncement(heading === 'purchased' ? title : null);
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <ScrollView contentContainerStyle={styles.content}>
         <PremiumHero mood={heading === 'offer' ? 'calm' : 'bouncy'} />
         <View style={styles.heading}>
-          <AppText
-            role="heading"
-            accessibilityLiveRegion="polite"
-            variant="number"
-            isCentered
-          >
-            {t(`premium.heading.${heading}.title`)}
+          <AppText role="heading" variant="number" isCentered>
+            {title}
           </AppText>
           <AppText color="foregroundMuted" isCentered>
             {t(`premium.heading.${heading}.body`)}

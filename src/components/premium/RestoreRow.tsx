@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -13,7 +14,10 @@ const OUTCOME_TONES = {
 export function RestoreRow() {
   const { t } = useTranslation();
   const { entitlement } = useControllers();
-  const { run, isPending, outcome } = useAsyncAction(entitlement.restore);
+  const { run, isPending, outcome, clearOutcome } = useAsyncAction(
+    entitlement.restore,
+  );
+  useFocusEffect(clearOutcome);
   const idleKey = outcome ?? 'description';
   return (
     <SettingsRow

@@ -1,8 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { RecapPage } from '../../controllers/personalData/recapController';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -16,6 +18,8 @@ interface Props {
 
 export function WeekSelector({ page, onStep }: Props) {
   const { t } = useTranslation();
+  const range = formatWeekRange(page.week.weekStart, page.today);
+  useAnnouncement(useIsFocused() ? range : null);
   return (
     <Card style={styles.selector}>
       <IconButton
@@ -24,13 +28,8 @@ export function WeekSelector({ page, onStep }: Props) {
         isDisabled={!page.hasEarlierWeek}
         onPress={() => onStep(-1)}
       />
-      <AppText
-        accessibilityLiveRegion="polite"
-        variant="bodyStrong"
-        isCentered
-        style={styles.range}
-      >
-        {formatWeekRange(page.week.weekStart, page.today)}
+      <AppText variant="bodyStrong" isCentered style={styles.range}>
+        {range}
       </AppText>
       <IconButton
         icon={ChevronRight}

@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
 import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -7,7 +8,10 @@ import { SettingsRow } from './SettingsRow';
 export function ExportRow() {
   const { t } = useTranslation();
   const { dataExport } = useControllers();
-  const { run, isPending, outcome } = useAsyncAction(dataExport.exportData);
+  const { run, isPending, outcome, clearOutcome } = useAsyncAction(
+    dataExport.exportData,
+  );
+  useFocusEffect(clearOutcome);
   const hasFailed = outcome === 'failed';
   const idleKey = hasFailed ? 'failed' : 'description';
   return (

@@ -6,6 +6,7 @@ import {
   View,
   type AccessibilityProps,
 } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
@@ -23,7 +24,7 @@ interface Props
   title: string;
   /** What the row does, or how its last action ended. */
   description: string;
-  /** Emphasises `description` as an outcome. */
+  /** Emphasises and announces `description` as an outcome. */
   tone?: keyof typeof DESCRIPTION_COLORS;
   isDestructive?: boolean;
   /** Shows a spinner and ignores presses. */
@@ -45,6 +46,7 @@ export function SettingsRow({
 }: Props) {
   const { colors } = useTheme();
   const accent = isDestructive ? 'danger' : 'primary';
+  useAnnouncement(tone || isBusy ? description : null);
   return (
     <Touchable
       aria-label={title}
@@ -70,7 +72,6 @@ export function SettingsRow({
           {title}
         </AppText>
         <AppText
-          accessibilityLiveRegion="polite"
           variant={tone ? 'captionStrong' : 'caption'}
           color={tone ? DESCRIPTION_COLORS[tone] : 'foregroundMuted'}
         >

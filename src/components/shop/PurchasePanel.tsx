@@ -1,5 +1,4 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -44,7 +43,7 @@ function PurchaseButton({
     );
   }
   if (blocker === 'locked') {
-    return <Button icon={Lock} label={t('shop.unlock')} onPress={onUnlock} />;
+    return <Button label={t('shop.unlock')} onPress={onUnlock} />;
   }
   const label =
     blocker === 'islandFull'

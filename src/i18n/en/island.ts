@@ -54,6 +54,7 @@ export const island = {
     days_other: '{{count}} days',
   },
   details: {
+    announcement: '{{name}} selected. Its details are below the island.',
     status: '{{stage}} · {{nextChange}}',
     move: 'Move',
     remove: 'Remove',
