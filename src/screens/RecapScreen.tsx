@@ -39,7 +39,9 @@ export function RecapScreen({ navigation }: TabScreenProps<'Recap'>) {
           )
         }
       />
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView
+        contentContainerStyle={[styles.content, hasFailed && styles.centered]}
+      >
         {hasFailed && (
           <MessagePanel
             icon={HardDrive}
@@ -73,4 +75,5 @@ export function RecapScreen({ navigation }: TabScreenProps<'Recap'>) {
 const styles = StyleSheet.create({
   headerButton: { paddingHorizontal: 0 },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: 0 },
+  centered: { flexGrow: 1, justifyContent: 'center' },
 });

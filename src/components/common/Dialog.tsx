@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { createStylesHook } from '../../styles/theme';
-import { radii, spacing } from '../../styles/tokens';
+import { FLOATING_SHADOW, radii, spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
 import { DoubleTapGuard } from './DoubleTapGuard';
 
@@ -54,6 +54,7 @@ const useStyles = createStylesHook(colors => ({
     padding: spacing.xl,
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
+    boxShadow: FLOATING_SHADOW,
   },
   actions: { gap: spacing.sm, marginTop: spacing.md },
 }));

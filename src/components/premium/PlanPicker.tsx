@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { PLANS, type Plan } from '../../lib/entitlement/entitlement';
 import type { Product } from '../../services/Billing';
 import { createStylesHook, useTheme } from '../../styles/theme';
-import { radii, spacing } from '../../styles/tokens';
+import { fonts, radii, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 
@@ -54,7 +54,9 @@ export function PlanPicker({
               />
             </View>
             <View style={styles.priceRow}>
-              <AppText variant="heading">{displayPrice}</AppText>
+              <AppText variant="heading" style={styles.price}>
+                {displayPrice}
+              </AppText>
               <AppText variant="footnote" color="foregroundMuted">
                 {period}
               </AppText>
@@ -107,6 +109,8 @@ const useStyles = createStylesHook(colors => ({
     alignItems: 'baseline',
     columnGap: spacing.xs,
   },
+  // The heading font tucks a decimal point under the digit before it.
+  price: { fontFamily: fonts.bold },
   skeletonLine: {
     height: 15,
     marginVertical: spacing.xs,

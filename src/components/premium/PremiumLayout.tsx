@@ -28,6 +28,11 @@ export function PremiumLayout({ heading, footer, onClose, children }: Props) {
       <ScrollView contentContainerStyle={styles.content}>
         <PremiumHero mood={heading === 'offer' ? 'calm' : 'bouncy'} />
         <View style={styles.heading}>
+          {heading === 'offer' && (
+            <AppText variant="captionStrong" color="primary" isCentered>
+              {t('premium.title')}
+            </AppText>
+          )}
           <AppText role="heading" variant="number" isCentered>
             {title}
           </AppText>
@@ -59,7 +64,7 @@ export function PremiumLayout({ heading, footer, onClose, children }: Props) {
 const useStyles = createStylesHook(colors => ({
   screen: { flex: 1 },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
-  heading: { gap: 2, paddingVertical: spacing.xs },
+  heading: { gap: 2 },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

@@ -2,6 +2,7 @@ import Store from 'lucide-react-native/icons/store';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useProducts } from '../../hooks/useProducts';
 import type { Plan } from '../../lib/entitlement/entitlement';
 import { AppText } from '../common/AppText';
@@ -24,6 +25,7 @@ interface Props {
 export function PremiumOffer({ purchase, onClose }: Props) {
   const { t } = useTranslation();
   const { state, retry } = useProducts();
+  const isShortScreen = useIsShortScreen();
   const [selectedPlan, setSelectedPlan] = useState<Plan>('yearly');
   const products = state.status === 'ready' ? state.products : [];
   const product =
@@ -60,7 +62,8 @@ export function PremiumOffer({ purchase, onClose }: Props) {
   return (
     <PremiumLayout heading="offer" footer={renderFooter()} onClose={onClose}>
       <SubscriptionNotice />
-      <PremiumBenefits />
+      {/* On a short screen the plans come first, so that both show above the button. */}
+      {!isShortScreen && <PremiumBenefits />}
       {state.status === 'loading' && <PlanPickerSkeleton />}
       {state.status === 'ready' && (
         <>
@@ -76,6 +79,7 @@ export function PremiumOffer({ purchase, onClose }: Props) {
           </AppText>
         </>
       )}
+      {isShortScreen && <PremiumBenefits />}
       {state.status !== 'notConfigured' && (
         <Card style={styles.restoreCard}>
           <RestoreRow />

@@ -10,7 +10,7 @@ import { GOAL_APPEARANCE } from '../common/GoalSwitch';
 import { ChartBar, FutureDayMark, MIN_BAR_HEIGHT } from './ChartBar';
 import { formatLocalDate } from './formatRecapDates';
 
-const MAX_BAR_HEIGHT = 124;
+const MAX_BAR_HEIGHT = 102;
 /** The lowest top of the scale, so that a 2-minute day does not fill the chart. */
 const MIN_SCALE_MINUTES = 20;
 

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { RecapPage } from '../../controllers/personalData/recapController';
 import { useControllers } from '../../hooks/useControllers';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useAppliedPetType } from '../../hooks/usePremium';
 import { createStylesHook } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
@@ -12,18 +13,20 @@ import { Card } from '../common/Card';
 import { DailyMinutesChart } from './DailyMinutesChart';
 
 const PET_SIZE = 136;
+const COMPACT_PET_SIZE = 64;
 
 export function EmptyWeekCard({ page }: { page: RecapPage }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const petType = useAppliedPetType();
+  const petSize = useIsShortScreen() ? COMPACT_PET_SIZE : PET_SIZE;
   const { settings } = useControllers();
   const goal = useStore(settings.store, state => state.defaultGoal);
   const tense = page.isCurrentWeek ? 'current' : 'past';
   return (
     <Card style={styles.card}>
       <View style={styles.petDisc}>
-        <PetPortrait petType={petType} mood="quiet" size={PET_SIZE} />
+        <PetPortrait petType={petType} mood="quiet" size={petSize} />
       </View>
       <View style={styles.text}>
         <AppText role="heading" variant="heading" isCentered>

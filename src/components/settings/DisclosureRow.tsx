@@ -33,7 +33,7 @@ export function DisclosureRow({ icon, topic }: Props) {
       />
       {isExpanded &&
         paragraphs.map(paragraph => (
-          <AppText key={paragraph} style={styles.paragraph}>
+          <AppText key={paragraph} variant="caption" style={styles.paragraph}>
             {paragraph}
           </AppText>
         ))}

@@ -59,9 +59,9 @@ export const settings = {
     title: 'Data credits',
     description: 'Who makes the maps and the weather',
     paragraphs: [
-      'Streets, buildings and places © OpenStreetMap contributors, under the Open Database License.',
+      'Streets, buildings and places ©\u00A0OpenStreetMap contributors, under the Open Database License.',
       'Base map © Mapbox.',
-      'Weather data by Open-Meteo.com, under CC BY 4.0.',
+      'Weather data by Open-Meteo.com, under CC\u00A0BY\u00A04.0.',
       'Comfortaa and Nunito under the SIL Open Font License. Icons by Lucide.',
     ],
   },
