@@ -16,7 +16,7 @@ export function PremiumScreen({ navigation }: StackScreenProps<'Premium'>) {
   const isPremium = useIsPremium();
   const purchase = useAsyncAction(entitlement.purchase);
 
-  function close(): void {
+  function closeScreen(): void {
     // A second tap during the closing animation would also pop the caller's screen.
     if (navigation.isFocused()) {
       navigation.goBack();
@@ -24,14 +24,14 @@ export function PremiumScreen({ navigation }: StackScreenProps<'Premium'>) {
   }
 
   if (!isPremium) {
-    return <PremiumOffer purchase={purchase} onClose={close} />;
+    return <PremiumOffer purchase={purchase} onClose={closeScreen} />;
   }
   const hasPurchased = purchase.isPending || purchase.outcome === 'purchased';
   return (
     <PremiumLayout
       heading={hasPurchased ? 'purchased' : 'subscribed'}
-      footer={<Button label={t('premium.continue')} onPress={close} />}
-      onClose={close}
+      footer={<Button label={t('premium.continue')} onPress={closeScreen} />}
+      onClose={closeScreen}
     >
       <SubscriptionNotice />
       <PremiumBenefits />

@@ -10,11 +10,7 @@ import { createIslet } from '../../lib/art/island/scenery';
 import { createPetDrawing } from '../../lib/art/pets/petPoses';
 import { createPlantDrawing } from '../../lib/art/plants/plantDrawing';
 import { getSceneScale } from '../../lib/art/plants/plantModel';
-import {
-  DEFAULT_PET_TYPE,
-  type Mood,
-  type PetType,
-} from '../../lib/island/pets';
+import { DEFAULT_PET_TYPE } from '../../lib/island/pets';
 import {
   PET_POINT,
   PET_SCALE,
@@ -22,74 +18,30 @@ import {
   SCENE_BOX,
 } from '../../lib/island/sceneLayout';
 import { getSpecies, type SpeciesId } from '../../lib/island/species';
-import type { ThemeId } from '../../lib/settings/settings';
+import { DEFAULT_THEME_ID } from '../../lib/settings/settings';
 import { SvgDrawing } from './SvgDrawing';
 
-const PLOT_INDEXES = [0, 3, 6, 9, 13, 16, 19, 21];
+const PLANTS: readonly { plotIndex: number; speciesId: SpeciesId }[] = [
+  { plotIndex: 0, speciesId: 'apple' },
+  { plotIndex: 3, speciesId: 'spruce' },
+  { plotIndex: 6, speciesId: 'sunflower' },
+  { plotIndex: 9, speciesId: 'hydrangea' },
+  { plotIndex: 13, speciesId: 'lavender' },
+  { plotIndex: 16, speciesId: 'tulip' },
+  { plotIndex: 19, speciesId: 'poppy' },
+  { plotIndex: 21, speciesId: 'daisy' },
+];
 
-/** The species that illustrate each theme, one for each of PLOT_INDEXES. */
-const THEME_SPECIES: Record<ThemeId, SpeciesId[]> = {
-  meadow: [
-    'apple',
-    'spruce',
-    'sunflower',
-    'hydrangea',
-    'lavender',
-    'tulip',
-    'poppy',
-    'daisy',
-  ],
-  blossom: [
-    'cherry',
-    'wisteria',
-    'foxglove',
-    'rose',
-    'cherry',
-    'tulip',
-    'orchid',
-    'lotus',
-  ],
-  autumn: [
-    'maple',
-    'birch',
-    'apple',
-    'oak',
-    'sunflower',
-    'pumpkin',
-    'bulrush',
-    'poppy',
-  ],
-  aurora: [
-    'spruce',
-    'spruce',
-    'birch',
-    'lupin',
-    'spruce',
-    'crocus',
-    'iris',
-    'bluebell',
-  ],
-};
-
-interface Props {
-  themeId: ThemeId;
-  /** The height is 1.375 times this. */
-  width: number;
-  petType?: PetType;
-  mood?: Mood;
-}
-
-/** An illustration of a planted island in daylight, on a transparent background. */
+/** A planted island with its fox, on a transparent background. The height is 1.375 times `width`. */
 export const IslandPortrait = memo(function IslandPortraitView({
-  themeId,
   width,
-  petType = DEFAULT_PET_TYPE,
-  mood = 'calm',
-}: Props) {
-  const palette = ISLAND_PALETTES[themeId];
-  const plants = THEME_SPECIES[themeId].map((speciesId, index) => {
+}: {
+  width: number;
+}) {
+  const palette = ISLAND_PALETTES[DEFAULT_THEME_ID];
+  const plants = PLANTS.map(({ plotIndex, speciesId }) => {
     const { model } = getSpecies(speciesId);
-    const [x, y] = PLOT_POINTS[PLOT_INDEXES[index]];
+    const [x, y] = PLOT_POINTS[plotIndex];
     return createGroup(
       { x, y, scale: getSceneScale(model, 'blooming') },
       ...createPlantDrawing(model, 'blooming'),
@@ -100,11 +52,14 @@ export const IslandPortrait = memo(function IslandPortraitView({
       createGroup(placement, ...createIslet(palette)),
     ),
     ...createIslandDrawing(palette),
-    ...createPlotsDrawing(palette, PLOT_INDEXES),
+    ...createPlotsDrawing(
+      palette,
+      PLANTS.map(plant => plant.plotIndex),
+    ),
     ...plants,
     createGroup(
       { x: PET_POINT[0], y: PET_POINT[1], scale: PET_SCALE },
-      ...createPetDrawing(petType, mood),
+      ...createPetDrawing(DEFAULT_PET_TYPE, 'bright'),
     ),
   ];
   return <SvgDrawing drawing={drawing} viewBox={SCENE_BOX} width={width} />;

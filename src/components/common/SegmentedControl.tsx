@@ -6,7 +6,7 @@ import { FLOATING_SHADOW, radii, spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-export interface SegmentOption<Value> {
+interface SegmentOption<Value> {
   value: Value;
   label: string;
   icon?: LucideIcon;

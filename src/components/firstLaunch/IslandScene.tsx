@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
-import { DEFAULT_THEME_ID } from '../../lib/settings/settings';
 import { IslandPortrait } from '../art/IslandPortrait';
 import { RayIcon } from '../common/RayIcon';
 import { SceneFrame } from './SceneFrame';
@@ -30,11 +29,7 @@ export function IslandScene() {
         <CloudShape x={58} y={288} scale={1.2} />
       </Svg>
       <View style={styles.island}>
-        <IslandPortrait
-          themeId={DEFAULT_THEME_ID}
-          width={ISLAND_WIDTH}
-          mood="bright"
-        />
+        <IslandPortrait width={ISLAND_WIDTH} />
       </View>
       {RAYS.map(({ size, ...position }, index) => (
         <View key={index} style={[styles.ray, position]}>

@@ -17,7 +17,7 @@ const STREAK_OFFSETS = [-5, 0, 5];
 const STREAK_LENGTH = 9;
 const STREAK_SPEED = 46;
 
-interface Animated {
+interface TimeProps {
   timeS: SharedValue<number>;
 }
 
@@ -25,7 +25,7 @@ function WaterStreak({
   waterfall,
   offsetX,
   timeS,
-}: Animated & { waterfall: (typeof WATERFALLS)[number]; offsetX: number }) {
+}: TimeProps & { waterfall: (typeof WATERFALLS)[number]; offsetX: number }) {
   const { x, topY, bottomY } = waterfall;
   const dropHeight = bottomY - topY - STREAK_LENGTH;
   const y = useDerivedValue(
@@ -52,7 +52,7 @@ function useWanderTransform([x, y]: Point, timeS: SharedValue<number>) {
   ]);
 }
 
-function Firefly({ point, timeS }: Animated & { point: Point }) {
+function Firefly({ point, timeS }: TimeProps & { point: Point }) {
   const transform = useWanderTransform(point, timeS);
   const opacity = useDerivedValue(
     () => 0.7 + 0.3 * getWave(timeS.value, 2.3, point[0]),
@@ -69,7 +69,7 @@ function Butterfly({
   point,
   color,
   timeS,
-}: Animated & { point: Point; color: string }) {
+}: TimeProps & { point: Point; color: string }) {
   const transform = useWanderTransform(point, timeS);
   const wingTransform = useDerivedValue(() => [
     { rotate: 0.4 },
@@ -93,7 +93,7 @@ export function Ambience({
   palette,
   phase,
   timeS,
-}: Animated & { palette: IslandPalette; phase: SkyPhase }) {
+}: TimeProps & { palette: IslandPalette; phase: SkyPhase }) {
   return (
     <>
       {WATERFALLS.flatMap(waterfall =>

@@ -1,9 +1,8 @@
 import { Group } from '@shopify/react-native-skia';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 import type { Drawing } from '../../lib/art/drawing';
-import type { Point } from '../../lib/art/paths';
+import { RADIANS_PER_DEGREE, type Point } from '../../lib/art/paths';
 import { DrawingPicture } from './DrawingPicture';
-import { RADIANS_PER_DEGREE } from './motion';
 
 const PARTICLE_ANGLES_DEG = [-72, -36, 0, 36, 72];
 const PARTICLE_DISTANCE = 38;

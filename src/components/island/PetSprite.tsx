@@ -7,6 +7,7 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 import { LAMP_COLOR } from '../../lib/art/island/scenery';
+import { RADIANS_PER_DEGREE } from '../../lib/art/paths';
 import {
   applyBrightness,
   createPetPose,
@@ -21,13 +22,7 @@ import { PET_POINT, PET_SCALE } from '../../lib/island/sceneLayout';
 import { Burst } from './Burst';
 import { DrawingPicture } from './DrawingPicture';
 import { Glow } from './Glow';
-import {
-  getEyeOpenness,
-  getPetTravel,
-  getWave,
-  PET_MOTIONS,
-  RADIANS_PER_DEGREE,
-} from './motion';
+import { getEyeOpenness, getPetTravel, getWave, PET_MOTIONS } from './motion';
 
 export const PET_REACTION_MS = 1200;
 

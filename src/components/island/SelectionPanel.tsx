@@ -54,7 +54,7 @@ export function SelectionPanel({ plant, selection, nowMs, isCompact }: Props) {
         isCompact={isCompact}
         onMove={() => setMode('moving')}
         onRemove={() => setMode('confirmingRemoval')}
-        onClose={selection.clear}
+        onClose={selection.clearSelection}
       />
       {mode === 'confirmingRemoval' && (
         <Dialog
@@ -65,7 +65,7 @@ export function SelectionPanel({ plant, selection, nowMs, isCompact }: Props) {
           <Button
             variant="danger"
             label={t('island.removal.confirm')}
-            onPress={selection.remove}
+            onPress={selection.removePlant}
           />
           <Button
             variant="secondary"

@@ -20,10 +20,11 @@ import {
   SUN_COLORS,
   type Sky,
 } from '../../lib/art/island/sky';
+import { RADIANS_PER_DEGREE } from '../../lib/art/paths';
 import type { SunPosition } from '../../lib/sun/sunPosition';
 import { DrawingPicture } from './DrawingPicture';
 import { Glow } from './Glow';
-import { getWave, RADIANS_PER_DEGREE } from './motion';
+import { getWave } from './motion';
 
 /** `x` and `y` are fractions of the stage. The first CLEAR_CLOUD_COUNT show under a clear sky. */
 const CLOUDS = [

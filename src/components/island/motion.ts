@@ -1,8 +1,6 @@
 import { LEAP } from '../../lib/art/pets/petPoses';
 import type { Mood } from '../../lib/island/pets';
 
-export const RADIANS_PER_DEGREE = Math.PI / 180;
-
 /** Returns a sine wave from -1 to 1. `phase` is in periods. */
 export function getWave(timeS: number, periodS: number, phase = 0): number {
   'worklet';

@@ -21,9 +21,9 @@ export function usePlantSelection(
   const { island } = useControllers();
   const [selection, setSelection] = useState<Selection | null>(null);
   const plant = plants.find(({ id }) => id === selection?.plantId);
-  const clear = useCallback(() => setSelection(null), []);
+  const clearSelection = useCallback(() => setSelection(null), []);
 
-  useFocusEffect(useCallback(() => clear, [clear]));
+  useFocusEffect(useCallback(() => clearSelection, [clearSelection]));
 
   const hasSelection = plant !== undefined;
   useEffect(() => {
@@ -33,14 +33,14 @@ export function usePlantSelection(
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
       () => {
-        clear();
+        clearSelection();
         return true;
       },
     );
     return () => subscription.remove();
-  }, [hasSelection, clear]);
+  }, [hasSelection, clearSelection]);
 
-  async function save(
+  async function awaitWrite(
     plantId: string,
     write: Promise<WriteResult>,
   ): Promise<void> {
@@ -53,7 +53,7 @@ export function usePlantSelection(
   function pressPlot(plotIndex: number): void {
     const pressedPlant = findPlantAt(plants, plotIndex);
     if (plant && selection?.mode === 'moving') {
-      save(plant.id, island.movePlant(plant.id, plotIndex));
+      awaitWrite(plant.id, island.movePlant(plant.id, plotIndex));
     } else if (pressedPlant) {
       setSelection({ plantId: pressedPlant.id, mode: 'details' });
     } else {
@@ -68,8 +68,9 @@ export function usePlantSelection(
     pressPlot,
     setMode: (mode: SelectionMode) =>
       setSelection(plant ? { plantId: plant.id, mode } : null),
-    remove: () => plant && save(plant.id, island.removePlant(plant.id)),
-    clear,
+    removePlant: () =>
+      plant && awaitWrite(plant.id, island.removePlant(plant.id)),
+    clearSelection,
   };
 }
 

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import {
   useAppliedPetType,
   useAppliedThemeId,
@@ -11,12 +10,11 @@ import {
   THEME_IDS,
   type Settings,
 } from '../../lib/settings/settings';
-import { spacing } from '../../styles/tokens';
 import { PetPortrait } from '../art/PetPortrait';
 import { ThemePreview } from '../premium/ThemePreview';
+import { ChoiceGroup } from './ChoiceGroup';
 import { ChoiceTile } from './ChoiceTile';
 import { ReminderRow } from './ReminderRow';
-import { SettingsField } from './SettingsField';
 import { SettingsSection } from './SettingsSection';
 
 interface Props {
@@ -40,47 +38,31 @@ export function IslandSettings({ onChange, onLockedChange }: Props) {
 
   return (
     <SettingsSection title={t('settings.sections.island')}>
-      <SettingsField label={t('settings.theme.title')}>
-        <View
-          role="radiogroup"
-          aria-label={t('settings.theme.title')}
-          style={styles.choices}
-        >
-          {THEME_IDS.map(themeId => (
-            <ChoiceTile
-              key={themeId}
-              name={t(`settings.theme.${themeId}`)}
-              isSelected={themeId === appliedThemeId}
-              {...getLockProps(themeId === DEFAULT_THEME_ID, { themeId })}
-            >
-              <ThemePreview themeId={themeId} size={80} />
-            </ChoiceTile>
-          ))}
-        </View>
-      </SettingsField>
-      <SettingsField label={t('settings.pet.title')}>
-        <View
-          role="radiogroup"
-          aria-label={t('settings.pet.title')}
-          style={styles.choices}
-        >
-          {PET_TYPES.map(petType => (
-            <ChoiceTile
-              key={petType}
-              name={t(`settings.pet.${petType}`)}
-              isSelected={petType === appliedPetType}
-              {...getLockProps(petType === DEFAULT_PET_TYPE, { petType })}
-            >
-              <PetPortrait petType={petType} mood="calm" size={76} />
-            </ChoiceTile>
-          ))}
-        </View>
-      </SettingsField>
+      <ChoiceGroup label={t('settings.theme.title')}>
+        {THEME_IDS.map(themeId => (
+          <ChoiceTile
+            key={themeId}
+            name={t(`settings.theme.${themeId}`)}
+            isSelected={themeId === appliedThemeId}
+            {...getLockProps(themeId === DEFAULT_THEME_ID, { themeId })}
+          >
+            <ThemePreview themeId={themeId} size={80} />
+          </ChoiceTile>
+        ))}
+      </ChoiceGroup>
+      <ChoiceGroup label={t('settings.pet.title')}>
+        {PET_TYPES.map(petType => (
+          <ChoiceTile
+            key={petType}
+            name={t(`settings.pet.${petType}`)}
+            isSelected={petType === appliedPetType}
+            {...getLockProps(petType === DEFAULT_PET_TYPE, { petType })}
+          >
+            <PetPortrait petType={petType} mood="calm" size={76} />
+          </ChoiceTile>
+        ))}
+      </ChoiceGroup>
       <ReminderRow />
     </SettingsSection>
   );
 }
-
-const styles = StyleSheet.create({
-  choices: { flexDirection: 'row', gap: 2, marginHorizontal: -spacing.xs },
-});

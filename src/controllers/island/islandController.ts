@@ -23,7 +23,7 @@ import type { EntitlementController } from '../premium/entitlementController';
 
 const DRIFT_SEED_LIMIT = 2 ** 31;
 
-export interface IslandState {
+interface IslandState {
   plants: Plant[];
   /** The plot of the last purchase, until the island has shown the seed being planted. */
   plantingPlotIndex: number | null;
@@ -167,7 +167,3 @@ export async function createIslandController({
     reset: () => store.setState({ plants: [], plantingPlotIndex: null }),
   };
 }
-
-export type IslandController = Awaited<
-  ReturnType<typeof createIslandController>
->;

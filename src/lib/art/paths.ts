@@ -11,6 +11,7 @@ export interface Box {
   height: number;
 }
 
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 const CIRCLE_CONTROL_RATIO = 0.5523;
 const GOLDEN_ANGLE_DEG = 137.508;
 
@@ -21,13 +22,9 @@ function formatPoints(points: readonly Point[]): string {
 }
 
 /** Returns `offset` rotated by `angleDeg` and added to `origin`. */
-export function offsetPoint(
-  origin: Point,
-  angleDeg: number,
-  offset: Point,
-): Point {
-  const sine = Math.sin((angleDeg * Math.PI) / 180);
-  const cosine = Math.cos((angleDeg * Math.PI) / 180);
+function offsetPoint(origin: Point, angleDeg: number, offset: Point): Point {
+  const sine = Math.sin(angleDeg * RADIANS_PER_DEGREE);
+  const cosine = Math.cos(angleDeg * RADIANS_PER_DEGREE);
   return [
     origin[0] + offset[0] * cosine - offset[1] * sine,
     origin[1] + offset[0] * sine + offset[1] * cosine,
@@ -154,16 +151,16 @@ export function sampleArc(
   [start, control, end]: readonly [Point, Point, Point],
   fraction: number,
 ): { point: Point; angleDeg: number } {
-  const interpolate = (from: Point, to: Point): Point => [
+  const interpolatePoint = (from: Point, to: Point): Point => [
     from[0] + (to[0] - from[0]) * fraction,
     from[1] + (to[1] - from[1]) * fraction,
   ];
-  const before = interpolate(start, control);
-  const after = interpolate(control, end);
+  const before = interpolatePoint(start, control);
+  const after = interpolatePoint(control, end);
   const angle = Math.atan2(after[0] - before[0], before[1] - after[1]);
   return {
-    point: interpolate(before, after),
-    angleDeg: (angle * 180) / Math.PI,
+    point: interpolatePoint(before, after),
+    angleDeg: angle / RADIANS_PER_DEGREE,
   };
 }
 

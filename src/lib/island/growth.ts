@@ -7,7 +7,7 @@ export const REST_HOURS = 24;
 /** `driftSeed` lengthens the first bloom by less than this, so that plants rest at different times. */
 const MAX_BLOOM_OFFSET_HOURS = 48;
 
-export interface Growth {
+interface Growth {
   /** The stage to draw: 'grown' while a plant rests between blooms. */
   visibleStage: Stage;
   isResting: boolean;

@@ -2,11 +2,7 @@ import type { ThemeId } from '../../settings/settings';
 
 export type SkyPhase = 'day' | 'dusk' | 'night';
 
-export type SkyGradient = readonly [
-  top: string,
-  middle: string,
-  bottom: string,
-];
+type SkyGradient = readonly [top: string, middle: string, bottom: string];
 
 export interface IslandPalette {
   grass: string;

@@ -29,20 +29,20 @@ function getOutline(
   const pointCount = Math.round(
     (Math.PI * (radiusX + radiusY)) / OUTLINE_POINT_SPACING,
   );
-  const bulge = (value: number) =>
+  const applyExponent = (value: number) =>
     Math.sign(value) * Math.abs(value) ** OUTLINE_EXPONENT;
   return spreadAngles(Math.max(pointCount, 14), 3).map(angleDeg => {
     const [x, y] = movePoint([0, 0], angleDeg, 1);
     const reach =
       scale * (1 + 0.022 * Math.sin(angleDeg * (Math.PI / 36) + radiusX));
     return [
-      center[0] + bulge(x) * radiusX * reach,
-      center[1] + bulge(y) * radiusY * reach + offsetY,
+      center[0] + applyExponent(x) * radiusX * reach,
+      center[1] + applyExponent(y) * radiusY * reach + offsetY,
     ];
   });
 }
 
-export function getFrontRim(terrace: Terrace, offsetY: number): Point[] {
+function getFrontRim(terrace: Terrace, offsetY: number): Point[] {
   return getOutline(terrace, offsetY).filter(
     ([, y]) => y - offsetY > terrace.center[1] + 2,
   );

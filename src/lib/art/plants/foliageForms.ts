@@ -201,7 +201,7 @@ export function createPumpkinVine(color: string): Drawing {
     [0, -74],
     [38, -8],
   ];
-  const leaf = (tone: string): Drawing => [
+  const createLeaf = (tone: string): Drawing => [
     createFill(
       tone,
       ...[-85, -42, 0, 42, 85].map(angleDeg =>
@@ -217,12 +217,12 @@ export function createPumpkinVine(color: string): Drawing {
       traceArc(...vine),
       'M4-42C4-62 22-70 22-60C22-54 14-56 17-62',
     ),
-    ...repeatDrawing(leaf(darkenColor(color)), [
+    ...repeatDrawing(createLeaf(darkenColor(color)), [
       [-16, -36],
       [22, -30],
     ]),
     ...repeatDrawing(
-      leaf(color),
+      createLeaf(color),
       [
         [-31, -8],
         [33, -4],

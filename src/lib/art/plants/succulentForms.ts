@@ -12,7 +12,7 @@ import { repeatDrawing } from './foliage';
 import { IVORY_COLOR } from './plantModel';
 
 export function createAloeLeaves(color: string): Drawing {
-  const leaf = (tone: string): Drawing => [
+  const createLeaf = (tone: string): Drawing => [
     createFill(tone, 'M-7 0Q-8-24 3-52Q3-24 7 0Q0 4-7 0Z'),
     createFill(
       lightenColor(tone, 0.6),
@@ -28,7 +28,7 @@ export function createAloeLeaves(color: string): Drawing {
     ),
   ];
   return [
-    createGroup({ y: -2 }, ...leaf(color)),
+    createGroup({ y: -2 }, ...createLeaf(color)),
     ...[
       [-22, 0.4, 1],
       [-46, 0, 0.95],
@@ -37,14 +37,14 @@ export function createAloeLeaves(color: string): Drawing {
       addReflection(
         createGroup(
           { x: -2, y: -3, rotationDeg, scale },
-          ...leaf(darkenColor(color, darkness)),
+          ...createLeaf(darkenColor(color, darkness)),
         ),
       ),
     ),
     addReflection(
       createGroup(
         { x: -2, y: 1, rotationDeg: -20, scale: 0.6 },
-        ...leaf(lightenColor(color, 0.22)),
+        ...createLeaf(lightenColor(color, 0.22)),
       ),
     ),
   ];

@@ -1,11 +1,7 @@
 import type { PlantModel } from '../../art/plants/plantModel';
 
 /** Hours since planting at which a plant sprouts, is grown, and first blooms. */
-export type StageHours = readonly [
-  sprout: number,
-  grown: number,
-  blooming: number,
-];
+type StageHours = readonly [sprout: number, grown: number, blooming: number];
 
 /** The name and the description are in `i18n/en/species.ts`, under the same id. */
 export interface SpeciesDefinition {
