@@ -1,21 +1,18 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { setTimeout } from 'node:timers/promises';
 import { BackHandler, Platform } from 'react-native';
 import type { ScenarioName } from '../../dev/scenarios/arrangeScenarios';
 import { DAY_MS } from '../../src/lib/time/durations';
 import { pressButton } from '../support/buttons';
 import { renderApp } from '../support/renderApp';
+import { openTab } from '../support/tabs';
 import { createTestServices } from '../support/testServices';
 
-/** The tab navigator ends a transition with a state update on a 32 ms timer. */
-const TAB_TRANSITION_MS = 80;
 const STAGE_LAYOUT = { x: 0, y: 100, width: 390, height: 550 };
 
 async function openIsland(...scenarios: ScenarioName[]) {
   const services = await createTestServices({ scenarios });
   await renderApp(services);
-  fireEvent.press(screen.getByRole('tab', { name: 'Island' }));
-  await act(() => setTimeout(TAB_TRANSITION_MS));
+  await openTab('Island');
   fireEvent(await screen.findByLabelText('Your island'), 'layout', {
     nativeEvent: { layout: STAGE_LAYOUT },
   });

@@ -2,27 +2,29 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
 import type { ScenarioName } from '../../dev/scenarios/arrangeScenarios';
+import { pressButton } from '../support/buttons';
 import { renderApp } from '../support/renderApp';
+import { openTab } from '../support/tabs';
 import { createTestServices } from '../support/testServices';
 
-// The tab navigator updates its state on a timer after each change of tab.
-jest.useFakeTimers();
-
-async function pressControl(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByLabelText(name));
-  await act(() => jest.advanceTimersByTimeAsync(0));
+async function pressInput(
+  role: 'radio' | 'switch',
+  name: string | RegExp,
+): Promise<void> {
+  const input = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(input));
 }
 
 async function openSettings(...scenarios: ScenarioName[]) {
   const services = await createTestServices({ scenarios });
   await renderApp(services);
-  await pressControl('Settings');
+  await openTab('Settings');
   return services;
 }
 
 async function openPremium(...scenarios: ScenarioName[]) {
   const services = await openSettings(...scenarios);
-  await pressControl('Sunny Route Premium');
+  await pressButton('Sunny Route Premium');
   return services;
 }
 
@@ -30,11 +32,10 @@ function changeSubscription(
   { appLifecycle, billing }: FakeServices,
   state: 'active' | 'expired',
 ) {
-  return act(() => {
+  return act(async () => {
     appLifecycle.setForeground(false);
     billing.setSubscription(state);
     appLifecycle.setForeground(true);
-    return jest.advanceTimersByTimeAsync(0);
   });
 }
 
@@ -45,14 +46,14 @@ describe('Settings', () => {
       .spyOn(keyValueStore, 'setItem')
       .mockRejectedValue(new Error('Disk full'));
 
-    await pressControl('Imperial');
+    await pressInput('radio', 'Imperial');
 
     expect(screen.getByText(/couldn’t be saved/)).toBeOnTheScreen();
   });
 
   test('the pet reverts on expiry and returns with the subscription', async () => {
     const services = await openSettings('premium');
-    await pressControl('Rabbit');
+    await pressInput('radio', 'Rabbit');
 
     await changeSubscription(services, 'expired');
     expect(screen.getByLabelText('Fox')).toBeChecked();
@@ -63,8 +64,8 @@ describe('Settings', () => {
 
   test('a locked theme that was not bought is not applied by a later subscription', async () => {
     const services = await openSettings();
-    await pressControl('Autumn, needs Premium');
-    await pressControl('Close');
+    await pressInput('radio', 'Autumn, needs Premium');
+    await pressButton('Close');
 
     await changeSubscription(services, 'active');
 
@@ -74,8 +75,8 @@ describe('Settings', () => {
   test('refused notifications lead to the system settings', async () => {
     const { permissions } = await openSettings('notifications-denied');
 
-    await pressControl('Quiet fox reminder');
-    await pressControl('Open settings');
+    await pressInput('switch', 'Quiet fox reminder');
+    await pressButton('Open settings');
 
     expect(permissions.store.getState().settingsOpenCount).toBe(1);
   });
@@ -83,7 +84,7 @@ describe('Settings', () => {
   test('Restore shows a retry message offline', async () => {
     await openSettings('offline');
 
-    await pressControl('Restore purchases');
+    await pressButton('Restore purchases');
 
     expect(screen.getByText(/Tap to try again/)).toBeOnTheScreen();
   });
@@ -91,7 +92,7 @@ describe('Settings', () => {
   test('announces the outcome of Restore to screen readers', async () => {
     await openSettings('premium');
 
-    await pressControl('Restore purchases');
+    await pressButton('Restore purchases');
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
       'Premium is restored.',
@@ -100,10 +101,10 @@ describe('Settings', () => {
 
   test('forgets the outcome of Restore on the next visit', async () => {
     await openSettings('premium');
-    await pressControl('Restore purchases');
+    await pressButton('Restore purchases');
 
-    await pressControl('Recap');
-    await pressControl('Settings');
+    await openTab('Recap');
+    await openTab('Settings');
 
     expect(screen.queryByText('Premium is restored.')).toBeNull();
   });
@@ -113,7 +114,7 @@ describe('Premium', () => {
   test('states the trial and the price of the selected plan', async () => {
     await openPremium();
 
-    await pressControl(/^Monthly/);
+    await pressInput('radio', /^Monthly/);
 
     expect(
       screen.getByText('7 days free, then €2.99 a month unless you cancel.'),
@@ -125,7 +126,7 @@ describe('Premium', () => {
     const purchase = jest.spyOn(billing, 'purchase');
 
     fireEvent.press(screen.getByLabelText('Start free trial'));
-    await pressControl('Waiting for the store…');
+    await pressButton('Waiting for the store…');
 
     expect(purchase).toHaveBeenCalledTimes(1);
   });

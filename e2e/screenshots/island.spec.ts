@@ -76,6 +76,21 @@ captureState('island-confirm-removal', async page => {
 });
 
 captureState(
+  'island-save-failed',
+  async page => {
+    await openIsland(page, 'grown-island');
+    await getPlot(page, 11).tap();
+    await getButton(page, 'Move').tap();
+    await page.evaluate(() =>
+      window.preview.database.setFailurePattern(/plants/),
+    );
+    await getButton(page, 'Move to Plot 2, empty').tap();
+    await expect(page.getByText(/couldn’t be saved/)).toBeVisible();
+  },
+  MAIN_SCREEN,
+);
+
+captureState(
   'shop-affordable',
   async page => {
     await openShop(page, 'rays-50');

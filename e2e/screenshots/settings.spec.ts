@@ -84,6 +84,16 @@ captureState('settings-deleted', async page => {
   await expect(page.getByText('All your data has been deleted.')).toBeVisible();
 });
 
+captureState('settings-deletion-failed', async page => {
+  await openSettings(page, 'sun-history');
+  await page.evaluate(() =>
+    window.preview.database.setFailurePattern(/DELETE/),
+  );
+  await tapRow(page, 'Delete all data', 'Delete all data?');
+  await getButton(page, 'Delete').tap();
+  await expect(page.getByText(/^Not everything/)).toBeVisible();
+});
+
 captureState('settings-restoring', async page => {
   await openSettings(page, 'empty');
   await page.evaluate(() => window.preview.network.setLatencyMs(60_000));
