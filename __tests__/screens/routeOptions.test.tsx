@@ -164,6 +164,7 @@ test('says why a zoomed-out map has no shadows', async () => {
   const services = await renderRoutes();
   const bounds = { south: 51.9, west: -0.1, north: 52.1, east: 0.1 };
 
+  act(() => getMapProps(services).onUserMove?.());
   act(() => getMapProps(services).onViewportChange({ bounds, zoom: 11 }));
 
   expect(await screen.findByText('Zoom in to see shadows')).toBeOnTheScreen();
