@@ -127,8 +127,32 @@ describe('the start', () => {
     ]);
   });
 
-  test('survives closing the plan', async () => {
+  test('returns to the fix when the plan is closed', async () => {
     const { routePlanner, getState } = await startPlanner();
+    await routePlanner.setStart(HOME);
+
+    routePlanner.clear();
+
+    expect(getState().start).toBeNull();
+  });
+
+  test('returns to the fix when one arrives between plans', async () => {
+    const { routePlanner, location, getState } = await startPlanner({
+      scenarios: ['no-fix'],
+    });
+    await routePlanner.setStart(HOME);
+
+    location.store.setState({
+      fix: { t: NOON_MS, lat: 45, lon: 0, accuracyM: 5, speedMps: null },
+    });
+
+    expect(getState().start).toBeNull();
+  });
+
+  test('survives closing the plan without location access', async () => {
+    const { routePlanner, getState } = await startPlanner({
+      scenarios: ['location-denied'],
+    });
     await routePlanner.setStart(HOME);
 
     routePlanner.clear();
@@ -137,7 +161,9 @@ describe('the start', () => {
   });
 
   test('is forgotten on reset', async () => {
-    const { routePlanner, getState } = await startPlanner();
+    const { routePlanner, getState } = await startPlanner({
+      scenarios: ['location-denied'],
+    });
     await routePlanner.setStart(HOME);
 
     routePlanner.reset();

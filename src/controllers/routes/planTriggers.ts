@@ -11,6 +11,7 @@ export interface PlanTriggerSources {
 }
 
 interface PlanActions {
+  clear(): void;
   refreshPlan(): void;
   retry(): void;
   searchAgain(): void;
@@ -37,10 +38,12 @@ export function subscribeToPlanTriggers(
       actions.retry();
     }
   });
-  location.store.subscribe(() => {
+  location.store.subscribe(({ fix }, previous) => {
     const { status } = store.getState();
     if (status === 'locating' || status === 'needsStart') {
       actions.searchAgain();
+    } else if (status === 'idle' && fix !== null && previous.fix === null) {
+      actions.clear();
     }
   });
   goalSwitch.store.subscribe(({ goal }, previous) => {

@@ -139,6 +139,12 @@ export function createRoutePlanner(dependencies: Dependencies) {
     store.setState({ ...IDLE_STATE, start });
   }
 
+  /** Closes the plan. A picked start is kept only while there is no fix to start from. */
+  function clear(): void {
+    const { fix } = location.store.getState();
+    closePlan(fix === null ? store.getState().start : null);
+  }
+
   function refreshPlan(): void {
     const { destination, status } = store.getState();
     results.rescoreRoutes();
@@ -149,6 +155,7 @@ export function createRoutePlanner(dependencies: Dependencies) {
   }
 
   subscribeToPlanTriggers(dependencies, store, {
+    clear,
     refreshPlan,
     retry,
     searchAgain,
@@ -174,8 +181,7 @@ export function createRoutePlanner(dependencies: Dependencies) {
       return searchAgain();
     },
     retry,
-    /** Closes the plan and keeps the picked start. */
-    clear: () => closePlan(store.getState().start),
+    clear,
     reset: () => closePlan(null),
   };
 }

@@ -1,108 +1,24 @@
-import {
-  findNearestPoint,
-  getCrossProduct,
-  getDirection,
-  getDotProduct,
-  getPointAtLength,
-} from '../geo/polyline';
-import type { PlanarPoint } from '../geo/projection';
-import { findNearestEdge } from './nearestEdge';
-import type { PlacedTraversal, RouteLine } from './routeLine';
-import type {
-  DistanceRange,
-  Maneuver,
-  RouteStep,
-  StreetSide,
-} from './routeOption';
+import { getCrossProduct, getDirection, getDotProduct } from '../geo/polyline';
+import type { RouteLine } from './routeLine';
+import type { Maneuver, RouteStep } from './routeOption';
 import type { StreetEdge } from './streetGraph';
+import {
+  getPointAt,
+  getStretches,
+  getStretchLengthM,
+  type Stretch,
+} from './stretches';
 
 /** A shorter stretch is a jog, and joins the step before it. */
 const MIN_STEP_LENGTH_M = 45;
+/** The first and the last stretch need less: they set the walker off and lead to the door. */
+const MIN_END_STEP_LENGTH_M = 25;
 /** Consecutive jogs longer than this together are one step of their own. */
 const MAX_JOG_RUN_LENGTH_M = 80;
-/** A shorter link is part of a junction, and says nothing about the street. */
-const MIN_DESCRIBED_LINK_LENGTH_M = 8;
 /** The heading at each end of a stretch is measured over this length. */
 const HEADING_LENGTH_M = 45;
 const MIN_SLIGHT_TURN_DEG = 30;
 const MIN_TURN_DEG = 55;
-/** An unnamed path this close to a street, and about parallel, is its sidewalk. */
-const MAX_SIDEWALK_DISTANCE_M = 20;
-const MIN_PARALLEL_COSINE = 0.85;
-
-type Street = Pick<RouteStep, 'streetName' | 'side'>;
-type Stretch = Street & DistanceRange;
-
-function getPointAt(line: RouteLine, distanceM: number): PlanarPoint {
-  return getPointAtLength(line.points, line.lengthsM, distanceM);
-}
-
-function getOppositeSide(side: StreetSide): StreetSide {
-  return side === 'left' ? 'right' : 'left';
-}
-
-/** Narrows `edges` to a strip around `line`, so that each lookup scans few of them. */
-function findEdgesNearLine(
-  edges: readonly StreetEdge[],
-  { points }: RouteLine,
-): StreetEdge[] {
-  const axis = getDirection(points[0], points[points.length - 1]);
-  const getLeftM = (point: PlanarPoint) => getCrossProduct(axis, point);
-  const minLeftM = Math.min(...points.map(getLeftM)) - MAX_SIDEWALK_DISTANCE_M;
-  const maxLeftM = Math.max(...points.map(getLeftM)) + MAX_SIDEWALK_DISTANCE_M;
-  return edges.filter(({ from, lengthM }) => {
-    const leftM = getLeftM(from.point);
-    return leftM + lengthM >= minLeftM && leftM - lengthM <= maxLeftM;
-  });
-}
-
-function findParallelStreet(
-  line: RouteLine,
-  { startM, endM }: DistanceRange,
-  namedEdges: readonly StreetEdge[],
-): Street {
-  const middle = getPointAt(line, (startM + endM) / 2);
-  const edge = findNearestEdge(
-    namedEdges,
-    middle,
-    MAX_SIDEWALK_DISTANCE_M,
-  )?.edge;
-  if (edge) {
-    const { point, segmentIndex } = findNearestPoint(edge.points, middle);
-    const heading = getDirection(
-      getPointAt(line, startM),
-      getPointAt(line, endM),
-    );
-    const axis = getDirection(
-      edge.points[segmentIndex],
-      edge.points[segmentIndex + 1],
-    );
-    if (Math.abs(getDotProduct(heading, axis)) >= MIN_PARALLEL_COSINE) {
-      const outward = getDirection(point, middle);
-      const side = getCrossProduct(heading, outward) > 0 ? 'left' : 'right';
-      return {
-        streetName: edge.way.name,
-        side: edge.way.sidewalks === 'centerline' ? null : side,
-      };
-    }
-  }
-  return { streetName: null, side: null };
-}
-
-function describeTraversal(
-  line: RouteLine,
-  traversal: PlacedTraversal,
-  namedEdges: readonly StreetEdge[],
-): Stretch {
-  const { link, isForward, startM, endM } = traversal;
-  const { name, isCovered } = link.edge.way;
-  if (name === null && link.side === null && !isCovered) {
-    return { ...findParallelStreet(line, traversal, namedEdges), startM, endM };
-  }
-  const side =
-    link.side && (isForward ? link.side : getOppositeSide(link.side));
-  return { streetName: name, side, startM, endM };
-}
 
 /** Returns the change of heading between two stretches. Left is positive. */
 function getTurnDeg(line: RouteLine, before: Stretch, after: Stretch): number {
@@ -158,20 +74,22 @@ function mergeContinuations(
   return merged;
 }
 
-function getStretchLengthM({ startM, endM }: DistanceRange): number {
-  return endM - startM;
-}
-
 /** Drops the shortest jog first, because its neighbours may then merge into one step. */
 function removeJogs(line: RouteLine, stretches: readonly Stretch[]): Stretch[] {
   let remaining = mergeContinuations(line, stretches);
   while (remaining.length > 1) {
-    const lengthsM = remaining.map(getStretchLengthM);
-    const shortestM = Math.min(...lengthsM);
-    if (shortestM >= MIN_STEP_LENGTH_M) {
+    const lastIndex = remaining.length - 1;
+    const jogLengthsM = remaining.map((stretch, index) => {
+      const lengthM = getStretchLengthM(stretch);
+      const isAtEnd = index === 0 || index === lastIndex;
+      const minLengthM = isAtEnd ? MIN_END_STEP_LENGTH_M : MIN_STEP_LENGTH_M;
+      return lengthM < minLengthM ? lengthM : Infinity;
+    });
+    const shortestM = Math.min(...jogLengthsM);
+    if (shortestM === Infinity) {
       break;
     }
-    const jogIndex = lengthsM.indexOf(shortestM);
+    const jogIndex = jogLengthsM.indexOf(shortestM);
     const startM = remaining[jogIndex - 1]?.endM ?? 0;
     const endM = remaining[jogIndex + 1]?.startM ?? line.distanceM;
     if (endM - startM > MAX_JOG_RUN_LENGTH_M) {
@@ -189,18 +107,7 @@ export function buildSteps(
   line: RouteLine,
   namedEdges: readonly StreetEdge[],
 ): RouteStep[] {
-  const described = line.traversals.filter(
-    traversal =>
-      !traversal.link.isCrossing &&
-      getStretchLengthM(traversal) >= MIN_DESCRIBED_LINK_LENGTH_M,
-  );
-  const nearbyEdges = findEdgesNearLine(namedEdges, line);
-  const stretches = removeJogs(
-    line,
-    (described.length > 0 ? described : line.traversals).map(traversal =>
-      describeTraversal(line, traversal, nearbyEdges),
-    ),
-  );
+  const stretches = removeJogs(line, getStretches(line, namedEdges));
   // A step begins where the previous stretch ends, so its cue comes before the jog or crossing.
   const boundariesM = [
     0,

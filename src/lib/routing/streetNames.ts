@@ -5,6 +5,9 @@ import type { StreetWay } from '../osm/streets';
 import { MAX_SNAP_DISTANCE_M } from './nearestEdge';
 import type { RoutePath } from './routeOption';
 
+/** Bus platforms and parking aisles have names such as B15, which mean nothing on a pin. */
+const CODE_NAME_PATTERN = /^[a-z]?\d+$/i;
+
 /** Returns the name of the nearest named street above ground, within snapping distance. */
 export function findNearestStreetName(
   streets: readonly StreetWay[],
@@ -14,7 +17,7 @@ export function findNearestStreetName(
   let nearestName: string | null = null;
   let nearestM = MAX_SNAP_DISTANCE_M;
   for (const { name, isCovered, positions } of streets) {
-    if (name !== null && !isCovered) {
+    if (name !== null && !isCovered && !CODE_NAME_PATTERN.test(name)) {
       const { distanceM } = findNearestPoint(positions.map(toPlanar), [0, 0]);
       if (distanceM < nearestM) {
         nearestName = name;
@@ -36,8 +39,8 @@ function getLengthsByName({ steps }: RoutePath): Map<string, number> {
 }
 
 /**
- * Returns a different street name for each path, preferring a long street that
- * the other paths use little. A path with no name of its own left gets null.
+ * Returns a street name for each path, preferring a long street that the other
+ * paths use little. A name is repeated only for a path that has no other.
  */
 export function chooseViaNames(paths: readonly RoutePath[]): (string | null)[] {
   const lengthsByPath = paths.map(getLengthsByName);
@@ -51,10 +54,14 @@ export function chooseViaNames(paths: readonly RoutePath[]): (string | null)[] {
     }),
   );
   const viaNames: (string | null)[] = paths.map(() => null);
-  for (const { pathIndex, name } of claims.sort((a, b) => b.score - a.score)) {
+  claims.sort((a, b) => b.score - a.score);
+  for (const { pathIndex, name } of claims) {
     if (viaNames[pathIndex] === null && !viaNames.includes(name)) {
       viaNames[pathIndex] = name;
     }
+  }
+  for (const { pathIndex, name } of claims) {
+    viaNames[pathIndex] ??= name;
   }
   return viaNames;
 }
