@@ -1,5 +1,11 @@
 import type { Page } from '@playwright/test';
-import { expect, getButton, openScenario, test } from './support/preview';
+import {
+  expect,
+  getButton,
+  openScenario,
+  openTab,
+  test,
+} from './support/preview';
 import { planRoute, tapDepartureSlider } from './support/routes';
 
 /**
@@ -53,4 +59,15 @@ test('a double tap does not reach the screen that it opens', async ({
   await openScenario(page, 'first-launch');
 
   expect(await isSuccessorExposed(page, 'Skip', 'Use my location')).toBe(false);
+});
+
+test('a double tap does not answer the dialog that it opens', async ({
+  page,
+}) => {
+  await openScenario(page, 'empty');
+  await openTab(page, 'Settings');
+
+  expect(await isSuccessorExposed(page, 'Delete all data', 'Delete')).toBe(
+    false,
+  );
 });

@@ -1,10 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import Flower2 from 'lucide-react-native/icons/flower-2';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { DoubleTapGuard } from '../components/common/DoubleTapGuard';
 import { Notice } from '../components/common/Notice';
 import { ScreenHeader } from '../components/common/ScreenHeader';
 import { WalletBadge } from '../components/common/WalletBadge';
@@ -27,7 +25,6 @@ export function PlantShopScreen({
   const plantCount = useStore(island.store, state => state.plants.length);
   const rays = useStore(progress.store, state => state.wallet.rays);
   const isPremium = useIsPremium();
-  const isFocused = useIsFocused();
   const [species, setSpecies] = useState(SPECIES_CATALOG[0]);
 
   // Chosen once, so that the purchase which fills the island does not bring up the full notice.
@@ -90,7 +87,6 @@ export function PlantShopScreen({
         onBuy={purchase.run}
         onUnlock={() => navigation.navigate('Premium')}
       />
-      {isFocused && <DoubleTapGuard />}
     </View>
   );
 }

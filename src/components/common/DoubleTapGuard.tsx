@@ -1,18 +1,20 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-const DOUBLE_TAP_TIMEOUT_MS = 350;
+/** Android's limit for the gap between the taps of a double tap. */
+const DOUBLE_TAP_TIMEOUT_MS = 300;
 
 /**
- * Covers its parent for DOUBLE_TAP_TIMEOUT_MS after mounting, so that the second tap of
- * a double tap misses the button that the first tap revealed. Render it as the last child.
+ * Covers its parent for a moment after mounting. Controls that have just replaced a
+ * tapped one then miss the second tap of a double tap.
  */
 export function DoubleTapGuard() {
-  const [isActive, setActive] = useState(true);
+  const [isActive, setIsActive] = useState(true);
   useEffect(() => {
-    const timer = setTimeout(() => setActive(false), DOUBLE_TAP_TIMEOUT_MS);
+    const timer = setTimeout(() => setIsActive(false), DOUBLE_TAP_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, []);
+  // A view that draws nothing is otherwise left out of the native hierarchy.
   return (
     isActive && <View collapsable={false} style={StyleSheet.absoluteFill} />
   );

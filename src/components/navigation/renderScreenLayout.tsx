@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
-import { DoubleTapGuard } from './DoubleTapGuard';
+import { DoubleTapGuard } from '../common/DoubleTapGuard';
 
 function GuardedScreen({ children }: PropsWithChildren) {
   const isFocused = useIsFocused();

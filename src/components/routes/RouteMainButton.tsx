@@ -11,7 +11,7 @@ import {
 } from '../../controllers/routes/routePlannerState';
 import { useControllers } from '../../hooks/useControllers';
 import { Button } from '../common/Button';
-import { DoubleTapGuard } from '../navigation/DoubleTapGuard';
+import { DoubleTapGuard } from '../common/DoubleTapGuard';
 import { StartWalkButton } from '../walk/StartWalkButton';
 
 interface Props {
