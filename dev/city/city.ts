@@ -10,10 +10,7 @@ export interface City {
 }
 
 /** Creates a city from Overpass elements, centred on the street vertex nearest its middle. */
-export function createCityFromElements(
-  name: string,
-  elements: OsmElement[],
-): City {
+function createCityFromElements(name: string, elements: OsmElement[]): City {
   const streetPositions = elements.flatMap(element =>
     element.type === 'way' && element.tags?.highway && element.tags.name
       ? element.geometry.map(({ lat, lon }): LatLon => [lat, lon])

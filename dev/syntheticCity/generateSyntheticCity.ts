@@ -5,10 +5,11 @@ import type { City } from '../city/city';
 import { getBuildableLand, getClearanceM, type Block } from './blocks';
 import { createCityPlan, type CityPlan } from './cityPlan';
 import { getAreaM2, getCenter } from './convexGeometry';
+import { addCountryside } from './countryside';
 import { chooseDistrictStyle, layDistrictStreets } from './districts';
 import { addHouses, type HouseStyle } from './houses';
 import { BOATHOUSE, BUSINESSES, LANDMARKS } from './landmarks';
-import { createAvenues, layMainRoads } from './mainRoads';
+import { createAvenues, createTownLand, layMainRoads } from './mainRoads';
 import { addGardenSquare, addLandscapePark } from './openSpaces';
 import { addRiverside } from './riverside';
 import { toOsmElements } from './toOsmElements';
@@ -114,9 +115,11 @@ export function generateSyntheticCity({
 }: SyntheticCityOptions = {}): City {
   const plan = createCityPlan(seed, sizeM);
   const avenues = createAvenues(plan);
-  const sites = developDistricts(plan, layMainRoads(plan, avenues));
+  const townLand = createTownLand(plan);
+  const sites = developDistricts(plan, layMainRoads(plan, townLand, avenues));
   addRiverside(plan, avenues);
   developSites(plan, sites);
   addBusinesses(plan);
+  addCountryside(plan, townLand);
   return { name: CITY_NAME, center, elements: toOsmElements(plan, center) };
 }

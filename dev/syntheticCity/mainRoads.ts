@@ -30,7 +30,7 @@ const GRAND_BOULEVARD: Frontage = {
   street: createNamedStreet('boulevard', 'Grand Boulevard'),
 };
 
-function createTownLand({ random, halfSizeM }: CityPlan): Block {
+export function createTownLand({ random, halfSizeM }: CityPlan): Block {
   const street = createNamedStreet('road', 'Rampart Road');
   const unbounded: Block = {
     outline: createLoop([0, 0], 4, () => 4 * halfSizeM),
@@ -77,8 +77,11 @@ function cutIntoDistricts(plan: CityPlan, strip: Block): Block[] {
 }
 
 /** Lays the ring road, the quays and the main roads, and returns the districts between them. */
-export function layMainRoads(plan: CityPlan, avenues: Frontage[]): Block[] {
-  const townLand = createTownLand(plan);
+export function layMainRoads(
+  plan: CityPlan,
+  townLand: Block,
+  avenues: Frontage[],
+): Block[] {
   const banks = [NORTH_QUAY, SOUTH_QUAY].map(quay => clipBlock(townLand, quay));
   for (const { outline, frontages } of banks) {
     for (const { plane, street } of frontages) {
