@@ -8,7 +8,7 @@ import { WALK_TABLES } from './walkTables';
 export type Migration = readonly string[];
 
 /** `user_version` counts the applied entries. Append only: never edit a released one. */
-export const MIGRATIONS: readonly Migration[] = [
+const MIGRATIONS: readonly Migration[] = [
   [...WALK_TABLES, ...ISLAND_TABLES, ...TILE_TABLES, ...DESTINATION_TABLES],
 ];
 
