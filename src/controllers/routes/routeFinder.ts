@@ -41,7 +41,7 @@ interface Dependencies extends RouteOptionsDependencies {
   tileLoader: TileLoader;
 }
 
-export interface RouteRequest extends Trip {
+interface RouteRequest extends Trip {
   /** The departure times that `rescore` must cover. Defaults to `departureAt` alone. */
   departureRange?: [earliestAt: number, latestAt: number];
   signal?: AbortSignal;
@@ -56,7 +56,7 @@ export interface RouteSearchResult {
   findStreetName(position: LatLon): string | null;
 }
 
-export interface RemainingRouteRequest {
+interface RemainingRouteRequest {
   route: RoutePath;
   /** Distance along `route` that is already walked. */
   startM: number;

@@ -185,5 +185,3 @@ export function createRoutePlanner(dependencies: Dependencies) {
     reset: () => closePlan(null),
   };
 }
-
-export type RoutePlanner = ReturnType<typeof createRoutePlanner>;

@@ -10,7 +10,7 @@ import { getServiceErrorKind } from '../../services/ServiceError';
 export const DEPARTURE_STEP_MIN = 5;
 export const MAX_DEPARTURE_OFFSET_MIN = 120;
 
-export type RoutePlannerStatus =
+type RoutePlannerStatus =
   /** No plan is open. */
   | 'idle'
   /** There is neither location access nor a picked start. */

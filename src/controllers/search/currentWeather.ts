@@ -18,7 +18,7 @@ const MAX_SNAPSHOT_AGE_MS = HOUR_MS;
 /** A snapshot describes the weather up to this far from where it was requested. */
 const SNAPSHOT_RADIUS_M = 10000;
 
-export interface CurrentWeatherState {
+interface CurrentWeatherState {
   /** Null while no recent snapshot of the walker's surroundings is known. */
   snapshot: WeatherSnapshot | null;
 }
@@ -103,5 +103,3 @@ export function createCurrentWeather(dependencies: Dependencies) {
 
   return { store, reset };
 }
-
-export type CurrentWeather = ReturnType<typeof createCurrentWeather>;

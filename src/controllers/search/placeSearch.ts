@@ -14,9 +14,9 @@ import { getWalkerPosition, type PositionSources } from './walkerPosition';
 
 export const SEARCH_DEBOUNCE_MS = 300;
 
-export type SearchFailure = 'offline' | 'notConfigured' | 'unreachable';
+type SearchFailure = 'offline' | 'notConfigured' | 'unreachable';
 
-export interface PlaceSearchState {
+interface PlaceSearchState {
   /** The normalised text that `status` refers to. */
   text: string;
   /** 'idle' while the text is too short to search. */

@@ -9,7 +9,7 @@ import {
 
 const MAX_RECENT_DESTINATION_COUNT = 8;
 
-export interface RecentDestinationsState {
+interface RecentDestinationsState {
   /** Most recent first. */
   places: Place[];
 }

@@ -24,7 +24,7 @@ export type ShadowStatus =
   | 'loading'
   | 'ready';
 
-export interface ShadowLayerState {
+interface ShadowLayerState {
   status: ShadowStatus;
   /** Why some tiles are missing. The others are still drawn. */
   failure: ServiceErrorKind | null;

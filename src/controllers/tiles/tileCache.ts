@@ -28,7 +28,7 @@ export interface TileCacheLimits {
   maxMemoryBytes: number;
 }
 
-export interface TileLayer<Item, Tile> {
+interface TileLayer<Item, Tile> {
   name: string;
   source: TileSource<Item>;
   /** Builds the in-memory form of a tile. */

@@ -55,7 +55,7 @@ export interface AreaRequest {
   onProgress?(fraction: number): void;
 }
 
-export interface LoadedArea {
+interface LoadedArea {
   /** A way appears in every tile that it touches. An array keeps its identity while in memory. */
   streetTiles: StreetWay[][];
   buildingTiles: BuildingTile[];

@@ -13,7 +13,7 @@ import type { Lifetime } from '../lifetime';
 import type { TileLoader } from './tileLoader';
 
 /** What is drawn of a tile, prepared once for every sun position. */
-export interface TileDrawing {
+interface TileDrawing {
   facades: Facade[];
   roofs: Roof[];
 }

@@ -3,7 +3,7 @@ import type { PlanarPoint } from './projection';
 // These functions run in the route search's inner loops, on an engine without a JIT.
 // They index points because array destructuring allocates an iterator there.
 
-export interface NearestPoint {
+interface NearestPoint {
   point: PlanarPoint;
   distanceM: number;
   segmentIndex: number;

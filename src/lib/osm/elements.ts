@@ -20,7 +20,7 @@ export interface OsmWay {
   tags?: OsmTags;
 }
 
-export interface OsmRelationMember {
+interface OsmRelationMember {
   type: string;
   ref: number;
   role: string;

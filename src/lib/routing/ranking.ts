@@ -7,7 +7,7 @@ const MAX_SIMILAR_RANGE_PERCENT = 5;
 type RouteScore = Pick<RouteOption, 'sunFraction' | 'durationS'>;
 
 /** The whole numbers that a card shows. The two minute figures add up to the duration. */
-export interface RouteFigures {
+interface RouteFigures {
   durationMin: number;
   /** Sun percentage for the sun goal, shade percentage for the shade goal. */
   goalPercent: number;
@@ -26,7 +26,7 @@ export interface RouteComparison extends RouteFigures {
   gainMin: number;
 }
 
-export type RouteVerdict = 'noSun' | 'noShade' | 'aboutTheSame';
+type RouteVerdict = 'noSun' | 'noShade' | 'aboutTheSame';
 
 function getGoalFraction(
   { sunFraction }: Pick<RouteOption, 'sunFraction'>,

@@ -15,7 +15,7 @@ import {
 /** Vertices closer than this along a route count as one. */
 export const VERTEX_TOLERANCE_M = 0.05;
 
-export interface RouteMatch {
+interface RouteMatch {
   /** The point of the route that is nearest to the position. */
   position: LatLon;
   distanceAlongM: number;
@@ -23,7 +23,7 @@ export interface RouteMatch {
   offsetM: number;
 }
 
-export interface ExposureRange extends DistanceRange {
+interface ExposureRange extends DistanceRange {
   inSun: boolean;
 }
 
