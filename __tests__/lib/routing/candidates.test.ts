@@ -77,6 +77,20 @@ describe('search', () => {
     expect(formatPoints(sunniest)).toBe('0,0 200,0 200,40 500,40 500,0');
   });
 
+  test('finds a detour just under the limit beside a sunnier one just over it', async () => {
+    const elements = [
+      DIRECT_PATH,
+      DIRECT_PATH_SHADE,
+      createFootway('0,0 0,52 500,52 500,0'),
+      createFootway('0,0 1,48 499,48 500,0'),
+      createBlock([200, 44, 230, 46], 4),
+    ];
+
+    const [, sunniest] = await findPaths(elements, EASTWARD);
+
+    expect(getMidpoint(sunniest)[1]).toBe(48);
+  });
+
   test('does not take stairs to save 5 m', async () => {
     const elements = [
       createFootway('0,0 200,0'),

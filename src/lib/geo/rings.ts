@@ -46,7 +46,7 @@ export function getCrossingLons(rings: readonly Ring[], lat: number): number[] {
   for (let ringIndex = 0; ringIndex < rings.length; ringIndex++) {
     const ring = rings[ringIndex];
     let wasNorth = ring[0] > lat;
-    for (let index = 2; index < ring.length; index += 2) {
+    for (let index = 2, end = ring.length; index < end; index += 2) {
       if (ring[index] > lat !== wasNorth) {
         wasNorth = !wasNorth;
         const fraction = (lat - ring[index]) / (ring[index - 2] - ring[index]);

@@ -57,28 +57,35 @@ function createShortestQuery(
     start: network.start,
     end: network.end,
     remainingLengthsM: network.treeToEnd.lengthsM,
+    sidewalkLengthRatio: 1,
     lengthResolutionM: Infinity,
     minCostPerM: 1,
     getLinkCost,
   };
 }
 
+function getLinkLengthM({ traversals }: RouteLine): number {
+  return traversals.reduce((sumM, { link }) => sumM + link.lengthM, 0);
+}
+
 /** Returns the line of the cheapest path that is at most `maxDistanceM` long. */
-function searchLine(
+async function searchLine(
   query: SearchQuery,
   maxDistanceM: number,
   { shadowIndex }: TripNetwork,
   yieldIfDue: () => Promise<void>,
 ): Promise<RouteLine | null> {
-  return searchSidewalks(
-    query,
-    maxDistanceM * UNCLEANED_LENGTH_RATIO,
-    traversals => {
-      const line = buildRouteLine(traversals, shadowIndex);
-      return line.distanceM <= maxDistanceM ? line : null;
-    },
-    yieldIfDue,
-  );
+  async function searchWithin(maxLengthM: number): Promise<RouteLine | null> {
+    const traversals = await searchSidewalks(query, maxLengthM, yieldIfDue);
+    const line = traversals && buildRouteLine(traversals, shadowIndex);
+    if (line === null || line.distanceM <= maxDistanceM) {
+      return line;
+    }
+    // This path has displaced similar ones just under the limit, so the search restarts.
+    const excessM = Math.ceil(line.distanceM - maxDistanceM);
+    return searchWithin(getLinkLengthM(line) - excessM);
+  }
+  return searchWithin(maxDistanceM * UNCLEANED_LENGTH_RATIO);
 }
 
 /** Returns the shortest path, followed in daylight by the sunniest and the shadiest. */
@@ -98,12 +105,17 @@ export async function searchCandidatePaths(
   if (shortest === null) {
     throw new RoutingError('noRoute', 'No sidewalk connects start and end');
   }
+  const sidewalkLengthRatio = Math.max(
+    getLinkLengthM(shortest) / network.treeToEnd.lengthsM[network.start.index],
+    1,
+  );
   const lengthResolutionM = shortest.distanceM * LENGTH_RESOLUTION_RATIO;
   let maxDistanceM = shortest.distanceM * MAX_DETOUR_RATIO;
 
   async function searchGoalLine(goal: Goal): Promise<RouteLine | null> {
     const query = {
       ...shortestQuery,
+      sidewalkLengthRatio,
       lengthResolutionM,
       minCostPerM: GOAL_COST_PER_M,
       getLinkCost: costs[goal],

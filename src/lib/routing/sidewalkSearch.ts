@@ -12,6 +12,8 @@ export interface SearchQuery {
   end: Junction;
   /** Length of the shortest centreline path to `end`, by junction index. */
   remainingLengthsM: Float64Array;
+  /** How much longer than its centreline a walk is expected to be, with corners and crossings. */
+  sidewalkLengthRatio: number;
   /** A costlier path to a corner is followed only when it is this much shorter. */
   lengthResolutionM: number;
   /** The least that a metre costs, which scales the A* estimate. */
@@ -32,9 +34,6 @@ interface Label extends PathEnd {
   previous: Label | null;
 }
 
-/** Corners and crossings make a walk about this much longer than its centreline. */
-const SIDEWALK_LENGTH_RATIO = 1.04;
-
 function getTraversals(lastLabel: Label): Traversal[] {
   const traversals: Traversal[] = [];
   let label: Label | null = lastLabel;
@@ -48,18 +47,17 @@ function getTraversals(lastLabel: Label): Traversal[] {
 }
 
 /**
- * Finds the cheapest path within `maxLengthM` that `acceptPath` turns into a
- * result. This is bi-objective A*: a corner is expanded again for each shorter
- * path to it, so that a detour early on cannot use up the length that a better
- * one needs later. Paths reach `acceptPath` by rising cost and falling length.
+ * Returns the cheapest path within `maxLengthM`, or null. This is bi-objective
+ * A*: a corner is expanded again for each shorter path to it, so that a detour
+ * early on cannot use up the length that a better one needs later.
  */
-export async function searchSidewalks<Result>(
+export async function searchSidewalks(
   query: SearchQuery,
   maxLengthM: number,
-  acceptPath: (traversals: Traversal[]) => Result | null,
   yieldIfDue: () => Promise<void>,
-): Promise<Result | null> {
-  const { sidewalks, start, end, remainingLengthsM } = query;
+): Promise<Traversal[] | null> {
+  const { sidewalks, start, end, remainingLengthsM, sidewalkLengthRatio } =
+    query;
   const { lengthResolutionM, minCostPerM, getLinkCost } = query;
   /** By corner index, the length that a further label must stay below. */
   const lengthBoundsM: (number | undefined)[] = [];
@@ -86,7 +84,7 @@ export async function searchSidewalks<Result>(
       const remainingM = remainingLengthsM[corner.junction.index];
       if (
         lengthM >= (lengthBoundsM[corner.index] ?? Infinity) ||
-        lengthM + remainingM * SIDEWALK_LENGTH_RATIO > maxLengthM
+        lengthM + remainingM * sidewalkLengthRatio > maxLengthM
       ) {
         continue;
       }
@@ -125,11 +123,7 @@ export async function searchSidewalks<Result>(
     }
     lengthBoundsM[corner.index] = lengthM - lengthResolutionM;
     if (corner.junction === end) {
-      const result = acceptPath(getTraversals(label));
-      if (result !== null) {
-        return result;
-      }
-      continue;
+      return getTraversals(label);
     }
     expandLabel(label);
     if (++expansionCount % EXPANSIONS_PER_YIELD === 0) {
