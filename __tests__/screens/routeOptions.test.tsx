@@ -197,3 +197,12 @@ describe('when the walk cannot be stored', () => {
     await screen.findByRole('button', { name: 'Retry', busy: false });
   });
 });
+
+test('a fix at the same position renders no map', async () => {
+  const services = await renderRoutes();
+  const expectedProps = getMapProps(services);
+
+  act(() => services.locationProvider.moveTo(services.city.center));
+
+  expect(getMapProps(services)).toBe(expectedProps);
+});

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import type { ScenarioName } from '../../dev/scenarios/arrangeScenarios';
 import { pressButton } from '../support/buttons';
 import { renderApp } from '../support/renderApp';
@@ -19,6 +20,18 @@ test('a resumed walk shows the next turn', async () => {
   await pressButton('Resume walk');
 
   expect(screen.getByText('Turn left onto Lane')).toBeOnTheScreen();
+});
+
+test.each([
+  [200, 'Further ahead: Turn left onto Lane'],
+  [750, 'Turn left onto Lane'],
+  [1540, 'You’ve arrived'],
+])('after %d s a screen reader hears "%s"', async (durationS, expectedText) => {
+  await reopenWalk(durationS);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expectedText,
+  );
 });
 
 test('End warns before discarding a short walk', async () => {

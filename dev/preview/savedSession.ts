@@ -18,7 +18,7 @@ interface SavedState {
   entries: [string, string][];
 }
 
-export interface SavedSession extends SavedState {
+interface SavedSession extends SavedState {
   databaseBytes: Uint8Array;
 }
 

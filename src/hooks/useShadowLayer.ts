@@ -1,8 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import type { ShadowLayerState } from '../controllers/tiles/shadowLayer';
 import type { MapViewport } from '../services/MapRenderer';
 import { useControllers } from './useControllers';
 import { useStateWhileFocused } from './useStateWhileFocused';
+
+function selectContent({ shadows, roofs, isNight }: ShadowLayerState) {
+  return { shadows, roofs, isNight };
+}
 
 /**
  * Gives the one shadow layer to the focused screen's map. Other maps keep their last
@@ -30,7 +35,7 @@ export function useShadowLayer(hiddenFraction: number) {
   }, [shadowLayer, isFocused]);
 
   return {
-    shadowContent: useStateWhileFocused(shadowLayer.store),
+    shadowContent: useStateWhileFocused(shadowLayer.store, selectContent),
     setViewport,
   };
 }

@@ -1,16 +1,29 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { StoreApi } from 'zustand';
+import { shallow } from 'zustand/vanilla/shallow';
 
-/** Returns the state of `store`, frozen while another screen covers this one. */
-export function useStateWhileFocused<State>(store: StoreApi<State>): State {
+/**
+ * Returns the fields that `selectFields` takes from `store`, frozen while another screen
+ * covers this one. `selectFields` must keep its identity between renders.
+ */
+export function useStateWhileFocused<State, Fields>(
+  store: StoreApi<State>,
+  selectFields: (state: State) => Fields,
+): Fields {
   const isFocused = useIsFocused();
-  const [state, setState] = useState(store.getState);
+  const [fields, setFields] = useState(() => selectFields(store.getState()));
   useEffect(() => {
-    if (isFocused) {
-      setState(store.getState());
-      return store.subscribe(setState);
+    function updateFields(): void {
+      const newFields = selectFields(store.getState());
+      setFields(oldFields =>
+        shallow(oldFields, newFields) ? oldFields : newFields,
+      );
     }
-  }, [store, isFocused]);
-  return state;
+    if (isFocused) {
+      updateFields();
+      return store.subscribe(updateFields);
+    }
+  }, [store, selectFields, isFocused]);
+  return fields;
 }

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { BlockerNotice } from '../components/walk/BlockerNotice';
 import { ExposureChip } from '../components/walk/ExposureChip';
 import { GuidanceBanner } from '../components/walk/GuidanceBanner';
-import { InterruptedWalkDialog } from '../components/walk/WalkDialogs';
+import { InterruptedWalkDialog } from '../components/walk/InterruptedWalkDialog';
 import { WalkMap } from '../components/walk/WalkMap';
 import { WalkPanel } from '../components/walk/WalkPanel';
 import { WalkPrompt } from '../components/walk/WalkPrompt';

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { STATUS_PILL_HEIGHT, StatusPill } from '../components/map/StatusPill';
 import { DepartureSlider } from '../components/routes/DepartureSlider';
 import { DirectionsList } from '../components/routes/DirectionsList';
@@ -35,19 +36,23 @@ export function RouteOptionsScreen({
     shadowLayer.store,
     state => state.status === 'zoomedOut',
   );
-  const plan = useStore(routePlanner.store);
-  const { destination, status } = plan;
-  const route = getSelectedRoute(plan);
   const [mode, setMode] = useState<Mode>('compare');
+  const { destination, hasRoutes, hasCards, needsStart, steps } = useStore(
+    routePlanner.store,
+    useShallow(plan => ({
+      destination: plan.destination,
+      hasRoutes: plan.routes.length > 0,
+      hasCards: plan.routes.length > 0 || plan.status === 'loading',
+      needsStart: plan.status === 'needsStart' || plan.status === 'locating',
+      steps: mode === 'directions' ? getSelectedRoute(plan)?.steps : undefined,
+    })),
+  );
   const topInset = useSafeAreaInsets().top + TOP_CONTROLS_HEIGHT;
-  const hasCards = route !== null || status === 'loading';
   const sheet = useSheetLayout({
     topInset,
     isCollapsible: hasCards,
   });
-  const isPickingStart =
-    mode === 'pickStart' || status === 'needsStart' || status === 'locating';
-  const steps = mode === 'directions' && route?.steps;
+  const isPickingStart = mode === 'pickStart' || needsStart;
 
   useEffect(() => routePlanner.clear, [routePlanner]);
   usePreventRemove(mode !== 'compare', () => setMode('compare'));
@@ -94,15 +99,15 @@ export function RouteOptionsScreen({
         layout={sheet}
         header={
           <RouteSheetTitle
-            destinationName={destination.name}
-            showsWeather={route !== null && !steps && !sheet.isCollapsed}
+            destination={destination}
+            showsWeather={hasRoutes && !steps && !sheet.isCollapsed}
           />
         }
         footer={
           <>
             {hasCards && !steps && <DepartureSlider />}
             <RouteMainButton
-              isShowingDirections={Boolean(steps)}
+              isShowingDirections={steps !== undefined}
               onShowDirections={showDirections}
               onHideDirections={() => setMode('compare')}
               onSearchDestination={() => openSearch('destination')}

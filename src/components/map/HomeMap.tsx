@@ -7,7 +7,6 @@ import { useFollowCamera } from '../../hooks/useFollowCamera';
 import { useLayoutHeight } from '../../hooks/useLayoutHeight';
 import { useWalkerLocation } from '../../hooks/useWalkerLocation';
 import type { LatLon } from '../../lib/geo/coordinates';
-import { isAccurateFix } from '../../lib/walk/locationFix';
 import type { BaseMapStatus } from '../../services/MapRenderer';
 import { spacing } from '../../styles/tokens';
 import { IconButton } from '../common/IconButton';
@@ -39,12 +38,11 @@ export function HomeMap({
   onLongPress,
 }: Props) {
   const { t } = useTranslation();
-  const { access, fix, position } = useWalkerLocation();
+  const { access, isAccurate, position } = useWalkerLocation();
   const { cameraTarget, isFollowing, stopFollowing, recenter } =
     useFollowCamera(center, FOLLOW_OPTIONS);
   const [baseMapStatus, setBaseMapStatus] = useState<BaseMapStatus>('ready');
   const [cardHeight, handleCardLayout] = useLayoutHeight(TYPICAL_CARD_HEIGHT);
-  const isAccurate = access === 'precise' && fix !== null && isAccurateFix(fix);
 
   function changeCity(): void {
     // Following resumes, so that the camera moves to the new city.

@@ -5,6 +5,7 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { useTranslation } from 'react-i18next';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useStore } from 'zustand';
+import type { ShadowLayerState } from '../../controllers/tiles/shadowLayer';
 import { useControllers } from '../../hooks/useControllers';
 import { useStateWhileFocused } from '../../hooks/useStateWhileFocused';
 import type { BaseMapStatus } from '../../services/MapRenderer';
@@ -13,11 +14,18 @@ import { StatusPill } from './StatusPill';
 /** Cached tiles load within this delay, so panning does not flash the pill. */
 const DELAYED_FADE_IN = FadeIn.delay(400);
 
+function selectStatus({ status, failure }: ShadowLayerState) {
+  return { status, failure };
+}
+
 function ShadowStatus() {
   const { t } = useTranslation();
   const { deviceStatus, shadowLayer } = useControllers();
   const isOnline = useStore(deviceStatus.store, state => state.isOnline);
-  const { status, failure } = useStateWhileFocused(shadowLayer.store);
+  const { status, failure } = useStateWhileFocused(
+    shadowLayer.store,
+    selectStatus,
+  );
 
   if (!isOnline) {
     return <StatusPill icon={WifiOff} label={t('common.needsConnection')} />;

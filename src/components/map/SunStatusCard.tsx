@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import type { ShadowLayerState } from '../../controllers/tiles/shadowLayer';
 import { useControllers } from '../../hooks/useControllers';
 import { useStateWhileFocused } from '../../hooks/useStateWhileFocused';
 import { formatClockTime } from '../../i18n/formatters';
@@ -28,6 +29,8 @@ interface Props {
   position: LatLon | null;
 }
 
+const selectRoofs = ({ roofs }: ShadowLayerState) => ({ roofs });
+
 function formatSunCourse(
   { isDay, endMs }: DaylightPeriod,
   { azimuthDeg }: SunPosition,
@@ -50,8 +53,8 @@ export function SunStatusCard({ center, position }: Props) {
     useControllers();
   const minuteMs = useStore(deviceStatus.store, state => state.minuteMs);
   const weather = useStore(currentWeather.store, state => state.snapshot);
-  // The layer changes when building tiles arrive, and the exposure with them.
-  useStateWhileFocused(shadowLayer.store);
+  // The roofs change when building tiles arrive, and the exposure with them.
+  useStateWhileFocused(shadowLayer.store, selectRoofs);
   const exposure = position
     ? tileLoader.getExposureAt(position, minuteMs)
     : 'unknown';

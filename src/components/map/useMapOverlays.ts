@@ -13,7 +13,7 @@ import {
   type ExposureLine,
 } from './overlayShapes';
 
-export interface ShadowContent {
+interface ShadowContent {
   shadows: FeatureCollection;
   roofs: FeatureCollection;
   isNight: boolean;

@@ -21,7 +21,15 @@ interface Props {
 export function RouteList({ isCollapsed, onTopCardLayout }: Props) {
   const { t } = useTranslation();
   const { currentWeather, goalSwitch, routePlanner } = useControllers();
-  const { routes, selectedRouteId, status } = useStore(routePlanner.store);
+  const routes = useStore(routePlanner.store, state => state.routes);
+  const selectedRouteId = useStore(
+    routePlanner.store,
+    state => state.selectedRouteId,
+  );
+  const isLoading = useStore(
+    routePlanner.store,
+    state => state.status === 'loading',
+  );
   const goal = useStore(goalSwitch.store, state => state.goal);
   const weather = useStore(currentWeather.store, state => state.snapshot);
   const shownRoutes = isCollapsed
@@ -36,7 +44,7 @@ export function RouteList({ isCollapsed, onTopCardLayout }: Props) {
       <View
         role="radiogroup"
         aria-label={t('routes.listLabel')}
-        aria-busy={status === 'loading'}
+        aria-busy={isLoading}
         style={styles.cards}
       >
         {shownRoutes.map((route, index) => (

@@ -51,15 +51,14 @@ export function RouteMainButton({
 }: Props) {
   const { t } = useTranslation();
   const { location, routePlanner } = useControllers();
-  const plan = useStore(routePlanner.store);
   const isGranted = useStore(location.store, state =>
     isLocationGranted(state.access),
   );
-  const { destination } = plan;
-  const route = getSelectedRoute(plan);
-  const action = isShowingDirections
-    ? 'hideDirections'
-    : getPlanAction(plan, isGranted);
+  const destination = useStore(routePlanner.store, plan => plan.destination);
+  const route = useStore(routePlanner.store, getSelectedRoute);
+  const action = useStore(routePlanner.store, plan =>
+    isShowingDirections ? 'hideDirections' : getPlanAction(plan, isGranted),
+  );
 
   const buttons = {
     start: route && destination && (

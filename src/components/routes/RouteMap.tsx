@@ -1,11 +1,11 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { getSelectedRoute } from '../../controllers/routes/routePlannerState';
 import { useControllers } from '../../hooks/useControllers';
 import { useWalkerLocation } from '../../hooks/useWalkerLocation';
 import type { LatLon } from '../../lib/geo/coordinates';
 import { MINUTE_MS } from '../../lib/time/durations';
-
 import { spacing } from '../../styles/tokens';
 import { PIN_HEIGHT } from '../map/MapMarkers';
 import { ATTRIBUTION_HEIGHT, SunMap } from '../map/SunMap';
@@ -22,9 +22,16 @@ interface Props {
 /** Shows the plan, over the shadows of its departure time. */
 export function RouteMap({ destination, topInset, sheet, onLongPress }: Props) {
   const { routePlanner, shadowLayer } = useControllers();
-  const plan = useStore(routePlanner.store);
-  const { routes, start, departureOffsetMin } = plan;
-  const route = getSelectedRoute(plan);
+  const { routes, route, start, planOrigin, departureOffsetMin } = useStore(
+    routePlanner.store,
+    useShallow(plan => ({
+      routes: plan.routes,
+      route: getSelectedRoute(plan),
+      start: plan.start,
+      planOrigin: plan.origin,
+      departureOffsetMin: plan.departureOffsetMin,
+    })),
+  );
   const otherRoutes = useMemo(
     () => routes.filter(candidate => candidate !== route),
     [routes, route],
@@ -33,7 +40,7 @@ export function RouteMap({ destination, topInset, sheet, onLongPress }: Props) {
   const { position } = useWalkerLocation();
   // The live position would move the camera with every fix.
   const [initialPosition] = useState(position);
-  const origin = plan.origin ?? start?.position ?? initialPosition;
+  const origin = planOrigin ?? start?.position ?? initialPosition;
   const cameraTarget = useRouteCameraTarget([
     destination,
     ...(origin ? [origin] : []),

@@ -73,11 +73,12 @@ function selectNote({
   return null;
 }
 
-/** `routes` must not be empty. */
-export function RouteNote({ routes }: { routes: RouteOption[] }) {
+/** The plan must have routes. */
+export function RouteNote() {
   const { colors } = useTheme();
   const styles = useStyles();
-  const { currentWeather, goalSwitch } = useControllers();
+  const { currentWeather, goalSwitch, routePlanner } = useControllers();
+  const routes = useStore(routePlanner.store, state => state.routes);
   const goal = useStore(goalSwitch.store, state => state.goal);
   const isSkyOvercast = useStore(currentWeather.store, state =>
     isOvercast(state.snapshot),

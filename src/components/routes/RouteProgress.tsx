@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { useControllers } from '../../hooks/useControllers';
 import { createStylesHook } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
@@ -9,15 +11,11 @@ import { ROUTE_CARD_HEIGHT } from './RouteOptionCard';
 const MIN_BAR_PERCENT = 6;
 const PLACEHOLDER_OPACITIES = [0.9, 0.5];
 
-interface Props {
-  isLocating: boolean;
-  /** Share of the tiles loaded. */
-  progress: number;
-}
-
-export function RouteProgress({ isLocating, progress }: Props) {
+export function RouteProgress({ isLocating }: { isLocating: boolean }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { routePlanner } = useControllers();
+  const progress = useStore(routePlanner.store, state => state.progress);
   const phase = progress < 1 ? 'loading' : 'searching';
   const label = t(`routes.progress.${isLocating ? 'locating' : phase}`);
   const percent = Math.round(progress * 100);

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { isLocationGranted } from '../../controllers/core/locationController';
 import { useControllers } from '../../hooks/useControllers';
-import { useWalkerLocation } from '../../hooks/useWalkerLocation';
 import { spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { RouteFailureMessage } from './RouteFailureMessage';
@@ -25,18 +26,26 @@ export function RouteSheetContent({
   onPickStartOnMap,
 }: Props) {
   const { t } = useTranslation();
-  const { routePlanner } = useControllers();
-  const { status, progress, failure, start, routes } = useStore(
+  const { location, routePlanner } = useControllers();
+  const { status, failure, start, hasRoutes } = useStore(
     routePlanner.store,
+    useShallow(plan => ({
+      status: plan.status,
+      failure: plan.failure,
+      start: plan.start,
+      hasRoutes: plan.routes.length > 0,
+    })),
   );
-  const { isGranted, position } = useWalkerLocation();
-  const hasRoutes = routes.length > 0;
+  const isGranted = useStore(location.store, state =>
+    isLocationGranted(state.access),
+  );
+  const hasFix = useStore(location.store, state => state.fix !== null);
   const isWaiting = status === 'loading' || status === 'locating';
 
   return (
     <>
       <View onLayout={sheet.handlePreambleLayout}>
-        {(start !== null || position === null) && (
+        {(start !== null || !hasFix) && (
           <StartField
             start={start}
             onSearch={onSearchStart}
@@ -49,7 +58,7 @@ export function RouteSheetContent({
         {failure && (
           <RouteFailureMessage kind={failure.kind} hasRoutes={hasRoutes} />
         )}
-        {hasRoutes && <RouteNote routes={routes} />}
+        {hasRoutes && <RouteNote />}
         {status === 'needsStart' && (
           <AppText
             variant="caption"
@@ -67,7 +76,7 @@ export function RouteSheetContent({
         />
       )}
       {!hasRoutes && isWaiting && (
-        <RouteProgress isLocating={status === 'locating'} progress={progress} />
+        <RouteProgress isLocating={status === 'locating'} />
       )}
     </>
   );

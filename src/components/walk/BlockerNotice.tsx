@@ -6,6 +6,7 @@ import Satellite from 'lucide-react-native/icons/satellite';
 import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
 import { useTranslation } from 'react-i18next';
 import type { EarningBlocker } from '../../controllers/walk/walkTrackerState';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLocationAction } from '../../hooks/useLocationAction';
 import { DAILY_RAY_LIMIT } from '../../lib/walk/rays';
 import { Notice } from '../common/Notice';
@@ -25,10 +26,12 @@ export function BlockerNotice({ blocker }: { blocker: EarningBlocker }) {
   const { t } = useTranslation();
   const locationAction = useLocationAction();
   const needsAccess = blocker === 'noAccess' || blocker === 'approximate';
+  const title = t(`walk.blocker.${blocker}.title`, { limit: DAILY_RAY_LIMIT });
+  useAnnouncement(title);
   return (
     <Notice
       icon={BLOCKER_ICONS[blocker]}
-      title={t(`walk.blocker.${blocker}.title`, { limit: DAILY_RAY_LIMIT })}
+      title={title}
       body={t(`walk.blocker.${blocker}.body`)}
       tone={blocker === 'dailyLimit' ? 'positive' : 'neutral'}
       action={needsAccess ? locationAction : undefined}

@@ -24,8 +24,8 @@ import { AppText } from '../common/AppText';
 import { GOAL_APPEARANCE } from '../common/GoalSwitch';
 import { MANEUVER_ICONS } from '../routes/stepPresentation';
 
-/** Within this distance of a turn, the side after it matters more than the current one. */
-const NEXT_SIDE_DISTANCE_M = 40;
+/** Within this distance a turn is announced again, and the side after it is shown. */
+const NEAR_TURN_DISTANCE_M = 40;
 
 const TEXT_VARIANTS = {
   turn: { title: 'title', body: 'bodyStrong' },
@@ -38,9 +38,14 @@ interface Props {
   isCompact: boolean;
 }
 
-function formatSide({ currentStep, nextStep, nextStepDistanceM }: Guidance) {
-  const isTurnNear = nextStepDistanceM <= NEXT_SIDE_DISTANCE_M;
-  return nextStep.side !== null && (isTurnNear || currentStep.side === null)
+function isTurnNear({ nextStepDistanceM }: Guidance): boolean {
+  return nextStepDistanceM <= NEAR_TURN_DISTANCE_M;
+}
+
+function formatSide(guidance: Guidance) {
+  const { currentStep, nextStep } = guidance;
+  return nextStep.side !== null &&
+    (isTurnNear(guidance) || currentStep.side === null)
     ? i18n.t(`walk.nextSide.${nextStep.side}`)
     : formatStepSide(currentStep);
 }
@@ -73,14 +78,23 @@ function getContent({ guidance, destination }: ActiveWalk, units: UnitSystem) {
   }
 }
 
+/** Leaves out the distance, which would interrupt the screen reader with every fix. */
+function formatTurnAnnouncement(guidance: Guidance): string {
+  const instruction = formatStepInstruction(guidance.nextStep);
+  return isTurnNear(guidance)
+    ? instruction
+    : i18n.t('walk.turnAhead', { instruction });
+}
+
 function BannerCard({ walk, isCompact }: Props) {
   const { colors } = useTheme();
   const styles = useStyles();
   const { Icon, title, body, side } = getContent(walk, useUnits());
-  useAnnouncement(body);
+  const isOnRoute = walk.guidance.status === 'onRoute';
+  useAnnouncement(isOnRoute ? formatTurnAnnouncement(walk.guidance) : title);
   const variants = isCompact
     ? TEXT_VARIANTS.compact
-    : TEXT_VARIANTS[walk.guidance.status === 'onRoute' ? 'turn' : 'message'];
+    : TEXT_VARIANTS[isOnRoute ? 'turn' : 'message'];
   return (
     <View style={[styles.card, isCompact && styles.compactCard]}>
       <Icon size={isCompact ? 32 : 44} color={colors.foreground} />

@@ -12,6 +12,7 @@ import {
   formatMinutes,
   formatTemperature,
 } from '../../i18n/formatters';
+import { getSunPosition, isDaylight } from '../../lib/sun/sunPosition';
 import { SECOND_MS } from '../../lib/time/durations';
 import {
   BONUS_DISTANCE_M,
@@ -76,6 +77,9 @@ export function SummaryBreakdown({ walk }: { walk: Walk }) {
   const minutesKey = goal === 'sun' && isOvercast(walk) ? 'overcast' : goal;
   const distance = formatDistance(BONUS_DISTANCE_M, units);
   const uncountedMinutes = getUncountedMinutes(walk);
+  const isNight = !isDaylight(
+    getSunPosition([walk.destLat, walk.destLon], walk.startedAt),
+  );
   const hasWeather = weatherCondition !== null || weatherTempC !== null;
   return (
     <View>
@@ -117,7 +121,9 @@ export function SummaryBreakdown({ walk }: { walk: Walk }) {
         )}
         {hasWeather ? (
           <Row
-            icon={<WeatherIcon condition={weatherCondition} />}
+            icon={
+              <WeatherIcon condition={weatherCondition} isNight={isNight} />
+            }
             label={t(
               weatherCondition
                 ? `common.weather.${weatherCondition}`

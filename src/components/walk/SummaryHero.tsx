@@ -1,12 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, {
-  Circle,
-  Defs,
-  LinearGradient,
-  Rect,
-  Stop,
-} from 'react-native-svg';
+import Svg, { Circle } from 'react-native-svg';
 import { useCountUp } from '../../hooks/useCountUp';
 import { useAppliedPetType } from '../../hooks/usePremium';
 import { formatMinutes } from '../../i18n/formatters';
@@ -15,13 +9,11 @@ import { MINUTE_MS } from '../../lib/time/durations';
 import { MIN_WALK_DURATION_MS } from '../../lib/walk/rays';
 import type { Walk } from '../../lib/walk/walk';
 import { isOvercast } from '../../lib/weather/weatherSnapshot';
-import { PALETTES } from '../../styles/palettes';
 import { useTheme } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
 import { PetPortrait } from '../art/PetPortrait';
 import { AppText } from '../common/AppText';
 
-const TINT_OPACITY = 0.42;
 const HALO_OPACITY = { light: 0.42, dark: 0.06 };
 const PET_SHARE_OF_HALO = 0.84;
 
@@ -39,26 +31,6 @@ function getMood({ raysEarned, goal }: Walk): Mood {
     return 'calm';
   }
   return goal === 'sun' ? 'bouncy' : 'bright';
-}
-
-/** Tints the top of the screen like a sky: amber after a sunny walk, otherwise blue. */
-export function SummaryBackdrop({ walk }: { walk: Walk }) {
-  const { id, colors, colorScheme } = useTheme();
-  const isSunny = walk.goal === 'sun' && walk.raysEarned > 0;
-  // Thinned amber turns brown on a dark ground, and thinned navy turns grey on a light one.
-  const color =
-    isSunny && colorScheme === 'light' ? colors.sun : PALETTES[id].dark.shade;
-  return (
-    <Svg width="100%" height="55%" style={styles.backdrop}>
-      <Defs>
-        <LinearGradient id="summaryTint" x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={color} stopOpacity={TINT_OPACITY} />
-          <Stop offset="1" stopColor={color} stopOpacity={0} />
-        </LinearGradient>
-      </Defs>
-      <Rect width="100%" height="100%" fill="url(#summaryTint)" />
-    </Svg>
-  );
 }
 
 function RayCount({ rays }: { rays: number }) {
@@ -128,7 +100,6 @@ export function SummaryHero({ walk, size }: { walk: Walk; size: number }) {
 }
 
 const styles = StyleSheet.create({
-  backdrop: { position: 'absolute' },
   hero: { alignItems: 'center', paddingHorizontal: spacing.lg },
   portrait: { alignItems: 'center', justifyContent: 'center' },
   halo: { position: 'absolute' },

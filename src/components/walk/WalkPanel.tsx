@@ -26,7 +26,7 @@ import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { RayIcon } from '../common/RayIcon';
 import { ExposureStrip } from '../routes/ExposureStrip';
-import { ConfirmEndDialog } from './WalkDialogs';
+import { ConfirmEndDialog } from './ConfirmEndDialog';
 import { WalkFigure } from './WalkFigure';
 
 interface Props {

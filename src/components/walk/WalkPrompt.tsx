@@ -5,6 +5,7 @@ import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useControllers } from '../../hooks/useControllers';
 import type { Prompt } from '../../hooks/useWalkMessages';
 import { formatMinutes } from '../../i18n/formatters';
@@ -16,6 +17,8 @@ import { GOAL_APPEARANCE } from '../common/GoalSwitch';
 import { Notice } from '../common/Notice';
 
 function PromptNotice(props: ComponentProps<typeof Notice>) {
+  // Notice announces errors itself. On a walk, every prompt appears unasked.
+  useAnnouncement(props.tone === 'error' ? null : props.title);
   return <Notice {...props} isFloating style={styles.notice} />;
 }
 

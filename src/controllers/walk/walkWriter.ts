@@ -34,7 +34,7 @@ export interface WalkRequest extends WalkPlan {
   goal: Goal;
 }
 
-export interface WalkEnding {
+interface WalkEnding {
   endedAt: number;
   totals: WalkTotals;
   isAutomatic: boolean;

@@ -33,6 +33,7 @@ export const walk = {
     body_one: '{{count}} ray so far · to {{destination}}',
     body_other: '{{count}} rays so far · to {{destination}}',
   },
+  turnAhead: 'Further ahead: {{instruction}}',
   nextSide: {
     left: 'Then keep to the left side',
     right: 'Then keep to the right side',
@@ -46,7 +47,7 @@ export const walk = {
     searching: 'Finding a new route…',
     failure: {
       connection: 'Routes need a connection',
-      notConfigured: 'Routes aren’t set up in this build',
+      notConfigured: 'Routes aren’t set up in this version',
       noRoute: 'No walking route from here',
       tooFar: 'Your destination is too far from here',
       alreadyHere: 'You’re already here',

@@ -4,7 +4,7 @@ import { getFixDistanceM, type LocationFix } from './locationFix';
 const MAX_PLAUSIBLE_SPEED_MPS = 50;
 const NEW_REFERENCE_FIX_COUNT = 3;
 
-export interface FilterResult {
+interface FilterResult {
   /** Empty for a dropped fix. Holds the earlier dropped fixes too when `isJump`. */
   acceptedFixes: LocationFix[];
   /** Whether the first accepted fix is discontinuous with the previous reference. */

@@ -3,7 +3,7 @@ import type { LocalDate } from '../time/localDate';
 import type { WeatherCondition } from '../weather/weatherSnapshot';
 import type { LocationFix } from './locationFix';
 
-export type WalkStatus = 'active' | 'completed' | 'discarded';
+type WalkStatus = 'active' | 'completed' | 'discarded';
 
 export interface Walk {
   id: string;
