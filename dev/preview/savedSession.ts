@@ -88,6 +88,7 @@ export function startSavingSession(
   window.addEventListener('pagehide', saveState);
   setInterval(() => {
     saveState();
-    saveDatabase();
+    // While the database simulates a failure, the save waits for a later interval.
+    saveDatabase().catch(() => {});
   }, SAVE_INTERVAL_MS);
 }
