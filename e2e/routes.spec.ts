@@ -5,6 +5,7 @@ import {
   getMarker,
   getRouteCards,
   longPressMap,
+  pickPlace,
   planRoute,
   selectGoal,
   tapDepartureSlider,
@@ -112,6 +113,18 @@ test('without location, a long press sets the start', async ({ page }) => {
   await longPressMap(page, { x: 80, y: 300 }, 'Start point');
 
   await expect(getButton(page, 'Show directions')).toBeVisible();
+});
+
+test('the sheet is still expanded after searching for a start', async ({
+  page,
+}) => {
+  await openScenario(page, 'location-denied');
+  await chooseDestination(page, 'Town Hall');
+
+  await getButton(page, /^From/).tap();
+  await pickPlace(page, 'Market Square');
+
+  await expect(page.getByText(/^Estimated from/)).toBeInViewport({ ratio: 1 });
 });
 
 test.describe('on a small phone', () => {

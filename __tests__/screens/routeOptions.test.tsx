@@ -6,11 +6,6 @@ import type { LatLon } from '../../src/lib/geo/coordinates';
 import { findButton, pressButton } from '../support/buttons';
 import { getMapProps, getOverlay, renderMapTab } from '../support/mapScreens';
 
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...require('@gorhom/bottom-sheet/mock'),
-}));
-
 const PLAN_TIMEOUT = { timeout: 20_000 };
 const CARD_QUERY = { name: /^Via / };
 

@@ -116,3 +116,12 @@ body > div:not(#root) > * {
 .phone * {
   scroll-snap-stop: always;
 }
+
+/*
+ * A covered screen keeps its layout on a phone. With the navigator's display: none it
+ * has no height, and its bottom sheet can no longer tell its positions apart.
+ */
+.phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { test } from './preview';
+import { expect, test } from './preview';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const SMALL_VIEWPORT = { width: 320, height: 568 };
@@ -25,6 +25,7 @@ async function saveScreenshot(
   name: string,
 ): Promise<void> {
   await page.waitForTimeout(REDRAW_DELAY_MS);
+  await expect(page.locator('.map [aria-busy=true]:visible')).toHaveCount(0);
   await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${variant}/${name}.png` });
 }
 

@@ -22,7 +22,11 @@ function createMap(container: HTMLElement): MapLibreMap {
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
 
-  // A screen below the top of the stack has no size. Its map keeps the last one, as on a phone.
+  container.setAttribute('aria-busy', 'true');
+  map.on('dataloading', () => container.setAttribute('aria-busy', 'true'));
+  map.on('idle', () => container.setAttribute('aria-busy', 'false'));
+
+  // A hidden tab has no size. Its map keeps the last one, as on a phone.
   const observer = new ResizeObserver(([{ contentRect }]) => {
     if (contentRect.height > 0) {
       map.resize();

@@ -92,7 +92,7 @@ export function RouteOptionCard({
           <AppText
             variant="footnote"
             color="foregroundMuted"
-            style={styles.sunMinutes}
+            style={[styles.sunMinutes, isOvercast && styles.sunnySideMinutes]}
           >
             {sunMinutes}
           </AppText>
@@ -134,5 +134,7 @@ const useStyles = createStylesHook(colors => ({
     minHeight: 16,
     marginTop: 2,
   },
-  sunMinutes: { minWidth: 80, paddingLeft: spacing.sm, textAlign: 'right' },
+  // The widths fit two digits, so the strips of all cards are equally long.
+  sunMinutes: { minWidth: 88, paddingLeft: spacing.sm, textAlign: 'right' },
+  sunnySideMinutes: { minWidth: 114 },
 }));
