@@ -15,9 +15,13 @@ export const RADIANS_PER_DEGREE = Math.PI / 180;
 const CIRCLE_CONTROL_RATIO = 0.5523;
 const GOLDEN_ANGLE_DEG = 137.508;
 
+function roundToTenth(value: number): number {
+  return Math.round(value * 10) / 10;
+}
+
 function formatPoints(points: readonly Point[]): string {
   return points
-    .map(([x, y]) => `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`)
+    .map(([x, y]) => `${roundToTenth(x)} ${roundToTenth(y)}`)
     .join(' ');
 }
 
@@ -103,8 +107,14 @@ export function traceEllipse(
   ]);
 }
 
+/** Each dot is two half-circle arcs, which cost far less to build and to parse than curves. */
 export function traceDots(centers: readonly Point[], radius: number): string {
-  return centers.map(center => traceEllipse(center, radius)).join('');
+  const arcRadius = roundToTenth(radius);
+  const arc = `a${arcRadius} ${arcRadius} 0 0 1 0 `;
+  const circle = `${arc}${2 * arcRadius}${arc}${-2 * arcRadius}Z`;
+  return centers
+    .map(([x, y]) => `M${formatPoints([[x, y - arcRadius]])}${circle}`)
+    .join('');
 }
 
 /** Traces a pointed leaf. `bend` moves its tip sideways, clockwise when positive. */
