@@ -57,6 +57,14 @@ test('shows the time to a plant’s next stage', async () => {
   expect(screen.getByText('Seed · sprouts in 2 hours')).toBeOnTheScreen();
 });
 
+test('marks the tapped plot as selected', async () => {
+  await openIsland('grown-island');
+
+  await pressButton('Plot 22, Daisy, seed');
+
+  expect(screen.getByLabelText('Plot 22, Daisy, seed')).toBeSelected();
+});
+
 test('keeps a plant whose removal is declined', async () => {
   await openIsland('grown-island');
   await pressButton('Plot 22, Daisy, seed');

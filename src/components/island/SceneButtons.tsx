@@ -32,15 +32,22 @@ function getFrameStyle(box: Box, fit: SceneFit): ViewStyle {
 interface SceneButtonProps {
   label: string;
   frameStyle: ViewStyle;
+  isSelected?: boolean;
   onPress(): void;
 }
 
 /** An invisible button over a part of the canvas, which lights up while pressed. */
-function SceneButton({ label, frameStyle, onPress }: SceneButtonProps) {
+function SceneButton({
+  label,
+  frameStyle,
+  isSelected,
+  onPress,
+}: SceneButtonProps) {
   return (
     <Pressable
       role="button"
       aria-label={label}
+      aria-selected={isSelected}
       onPress={onPress}
       style={frameStyle}
     >
@@ -60,6 +67,7 @@ export function SceneButtons({
   plants,
   nowMs,
   pet,
+  selectedPlant,
   isMoving,
   onPressPlot,
   onPressPet,
@@ -103,6 +111,7 @@ export function SceneButtons({
           key={plotIndex}
           label={getPlotLabel(plotIndex)}
           frameStyle={getFrameStyle(box, fit)}
+          isSelected={plotIndex === selectedPlant?.plotIndex}
           onPress={() => onPressPlot(plotIndex)}
         />
       ))}

@@ -25,6 +25,7 @@ export function GrowthTimeline({ species }: { species: Species }) {
         <View
           key={stage}
           accessible
+          role="img"
           aria-label={`${t(`island.stage.${stage}`)}, ${times[index]}`}
           style={styles.stage}
         >
