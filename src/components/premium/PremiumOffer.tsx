@@ -66,20 +66,20 @@ export function PremiumOffer({ purchase, onClose }: Props) {
       {!isShortScreen && <PremiumBenefits />}
       {state.status === 'loading' && <PlanPickerSkeleton />}
       {state.status === 'ready' && (
-        <>
-          <PlanPicker
-            products={products}
-            selectedPlan={product.plan}
-            isDisabled={purchase.isPending}
-            onSelect={setSelectedPlan}
-          />
-          <AppText variant="footnote" color="foregroundMuted" isCentered>
-            {t('premium.howToCancel')}
-            {product.trialDays > 0 && ` ${t('premium.trialCancellation')}`}
-          </AppText>
-        </>
+        <PlanPicker
+          products={products}
+          selectedPlan={product.plan}
+          isDisabled={purchase.isPending}
+          onSelect={setSelectedPlan}
+        />
       )}
       {isShortScreen && <PremiumBenefits />}
+      {state.status === 'ready' && (
+        <AppText variant="footnote" color="foregroundMuted" isCentered>
+          {t('premium.howToCancel')}
+          {product.trialDays > 0 && ` ${t('premium.trialCancellation')}`}
+        </AppText>
+      )}
       {state.status !== 'notConfigured' && (
         <Card style={styles.restoreCard}>
           <RestoreRow />

@@ -12,8 +12,8 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { DailyMinutesChart } from './DailyMinutesChart';
 
-const PET_SIZE = 136;
-const COMPACT_PET_SIZE = 64;
+const PET_SIZE = 152;
+const COMPACT_PET_SIZE = 72;
 
 export function EmptyWeekCard({ page }: { page: RecapPage }) {
   const { t } = useTranslation();
@@ -42,10 +42,10 @@ export function EmptyWeekCard({ page }: { page: RecapPage }) {
 }
 
 const useStyles = createStylesHook(colors => ({
-  card: { gap: spacing.lg, paddingTop: spacing.xl },
+  card: { gap: spacing.lg },
   petDisc: {
     alignSelf: 'center',
-    padding: spacing.lg,
+    padding: spacing.sm,
     borderRadius: radii.pill,
     backgroundColor: colors.primarySoft,
   },
