@@ -7,6 +7,8 @@ import { renderApp } from '../support/renderApp';
 import { openTab } from '../support/tabs';
 import { createTestServices } from '../support/testServices';
 
+jest.useFakeTimers();
+
 const STAGE_LAYOUT = { x: 0, y: 100, width: 390, height: 550 };
 
 async function openIsland(...scenarios: ScenarioName[]) {

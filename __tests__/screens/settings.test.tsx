@@ -7,6 +7,8 @@ import { renderApp } from '../support/renderApp';
 import { openTab } from '../support/tabs';
 import { createTestServices } from '../support/testServices';
 
+jest.useFakeTimers();
+
 async function pressInput(
   role: 'radio' | 'switch',
   name: string | RegExp,
