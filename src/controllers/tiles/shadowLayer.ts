@@ -24,7 +24,7 @@ export type ShadowStatus =
   | 'loading'
   | 'ready';
 
-interface ShadowLayerState {
+export interface ShadowLayerState {
   status: ShadowStatus;
   /** Why some tiles are missing. The others are still drawn. */
   failure: ServiceErrorKind | null;
