@@ -97,6 +97,17 @@ test.each([
   },
 );
 
+test('keeps the routes when the search on releasing the slider fails', async () => {
+  const { routePlanner, services, getState } = await startPlanner();
+  await routePlanner.planTo(PARK);
+  services.network.setOnline(false);
+
+  await routePlanner.commitDepartureOffset(30);
+
+  expect(getState().failure?.kind).toBe('connection');
+  expect(getState().routes).toHaveLength(3);
+});
+
 test('fails when directions do not answer in 10 s', async () => {
   const { routePlanner, findRoutes, getState } = await startPlanner();
   await routePlanner.planTo(PARK);
