@@ -141,6 +141,15 @@ describe('Premium', () => {
     expect(await screen.findByLabelText('Start free trial')).toBeOnTheScreen();
   });
 
+  test('reports a purchase that fails after the connection drops', async () => {
+    const { network } = await openPremium();
+    await act(async () => network.setOnline(false));
+
+    await pressButton('Start free trial');
+
+    expect(screen.getByText('The store didn’t answer')).toBeOnTheScreen();
+  });
+
   test('offers no Retry when the build has no store', async () => {
     await openPremium('store-unavailable');
 

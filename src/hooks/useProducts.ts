@@ -9,14 +9,18 @@ type ProductsState =
   | { status: 'ready'; products: Product[] }
   | { status: 'unreachable' | 'notConfigured' };
 
-/** Loads the store's plans on mount, on `retry`, and when the connection changes. */
+/** Loads the store's plans on mount, on `retry`, and when the connection changes. Loaded plans stay. */
 export function useProducts() {
   const { deviceStatus, entitlement } = useControllers();
   const isOnline = useStore(deviceStatus.store, status => status.isOnline);
   const [state, setState] = useState<ProductsState>({ status: 'loading' });
   const [attemptCount, setAttemptCount] = useState(0);
+  const isLoaded = state.status === 'ready';
 
   useEffect(() => {
+    if (isLoaded) {
+      return;
+    }
     let isCurrent = true;
     entitlement
       .loadProducts()
@@ -34,7 +38,7 @@ export function useProducts() {
     return () => {
       isCurrent = false;
     };
-  }, [entitlement, isOnline, attemptCount]);
+  }, [entitlement, isLoaded, isOnline, attemptCount]);
 
   function retry(): void {
     setState({ status: 'loading' });

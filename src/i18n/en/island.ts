@@ -12,7 +12,7 @@ export const island = {
     restingInShade_one: 'Resting after {{count}} shady minute.',
     restingInShade_other: 'Resting after {{count}} shady minutes.',
     sun: '{{sun}} of sun in the last 3 days',
-    shadeAndSun: '{{shade}} of shade and {{sun}} of sun in 3 days',
+    shadeAndSun: '{{shade}} shade, {{sun}} sun in 3 days',
   },
   usedPlots: {
     long: '{{plantCount}} of {{plotCount}} plots',
