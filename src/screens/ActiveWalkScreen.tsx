@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { DoubleTapGuard } from '../components/common/DoubleTapGuard';
 import { BlockerNotice } from '../components/walk/BlockerNotice';
 import { ExposureChip } from '../components/walk/ExposureChip';
 import { GuidanceBanner } from '../components/walk/GuidanceBanner';
@@ -54,8 +55,11 @@ export function ActiveWalkScreen({
         {prompt && <WalkPrompt prompt={prompt} />}
         <WalkPanel walk={walk} isCompact={isCompact} onLeave={leaveScreen} />
       </View>
-      {walk.phase === 'interrupted' && (
+      {walk.phase === 'interrupted' ? (
         <InterruptedWalkDialog walk={walk} onLeave={leaveScreen} />
+      ) : (
+        // A double tap on Resume must not move the map below the dialog.
+        <DoubleTapGuard />
       )}
     </View>
   );
