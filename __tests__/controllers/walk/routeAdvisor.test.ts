@@ -93,3 +93,14 @@ test('keeps the route and reports a failed request', async () => {
   expect(routeAdvisor.store.getState().rerouteFailure).toBe('connection');
   expect(getWalk()?.route.id).toBe('corner-route');
 });
+
+test('clears a connection failure on reconnection', async () => {
+  const { routeAdvisor, findRoutes, services } = await arrangeCandidate(0);
+  services.network.setOnline(false);
+  findRoutes.mockRejectedValue(new ServiceError('offline', 'No connection'));
+  await routeAdvisor.reroute();
+
+  services.network.setOnline(true);
+
+  expect(routeAdvisor.store.getState().rerouteFailure).toBeNull();
+});

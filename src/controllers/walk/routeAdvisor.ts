@@ -10,7 +10,7 @@ import { isSameRoute } from '../../lib/routing/routeOverlap';
 import { MINUTE_MS, SECOND_MS } from '../../lib/time/durations';
 import { OFF_ROUTE_DISTANCE_M } from '../../lib/walk/routeGuide';
 import { findRouteOffer, type RouteOffer } from '../../lib/walk/routeOffer';
-import type { Clock } from '../../services/device';
+import type { Clock, Connectivity } from '../../services/device';
 import type { Lifetime } from '../lifetime';
 import type { RouteFinder } from '../routes/routeFinder';
 import { getFailureKind, type RouteFailure } from '../routes/routePlannerState';
@@ -33,6 +33,7 @@ const IDLE_STATE: RouteAdvisorState = {
 
 interface Dependencies {
   clock: Clock;
+  connectivity: Connectivity;
   lifetime: Lifetime;
   routeFinder: RouteFinder;
   walkTracker: WalkTracker;
@@ -41,6 +42,7 @@ interface Dependencies {
 /** Offers better routes during a walk, and finds a new one on request. It never switches by itself. */
 export function createRouteAdvisor({
   clock,
+  connectivity,
   lifetime,
   routeFinder,
   walkTracker,
@@ -138,6 +140,13 @@ export function createRouteAdvisor({
     }
   });
   lifetime.addCleanup(() => request.abort());
+  lifetime.addCleanup(
+    connectivity.subscribe(isOnline => {
+      if (isOnline && store.getState().rerouteFailure === 'connection') {
+        store.setState({ rerouteFailure: null });
+      }
+    }),
+  );
 
   function followRoute(route: RouteOption): void {
     const { walk } = walkTracker.store.getState();
