@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { pressButton } from '../support/buttons';
 import { renderApp } from '../support/renderApp';
 import { createTestServices } from '../support/testServices';
 
@@ -19,7 +20,22 @@ test('starts on retry once the database is readable', async () => {
   await renderApp(services);
 
   services.database.setFailurePattern(null);
-  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
 
   expect(await screen.findByRole('tab', { name: 'Map' })).toBeOnTheScreen();
+});
+
+test('returns to the map after a screen throws', async () => {
+  // React logs the error that the boundary catches.
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  const MapRenderer = jest.fn((): null => {
+    throw new Error('Simulated render failure');
+  });
+  await renderApp({ ...(await createTestServices()), MapRenderer });
+
+  MapRenderer.mockReturnValue(null);
+  await pressButton('Back to the map');
+  consoleError.mockRestore();
+
+  expect(screen.getByRole('tab', { name: 'Map' })).toBeSelected();
 });

@@ -16,7 +16,7 @@ import { createGpsNoise } from '../walkSimulation/gpsNoise';
 import { createSimulatedWalker } from '../walkSimulation/simulatedWalker';
 import type { FakeEnvironment } from './createFakeServices';
 
-export const GPS_ACCURACIES_M = { exact: 5, noisy: 12, weak: 65 };
+const GPS_ACCURACIES_M = { exact: 5, noisy: 12, weak: 65 };
 const APPROXIMATE_ACCURACY_M = 2000;
 
 /** A longer clock jump simulates this much, in which a walk arrives and finishes by itself. */

@@ -45,7 +45,7 @@ export async function insertTrackPoints(
 }
 
 /** Returns the next points after `afterId` in arrival order. An empty page ends the track. */
-export async function listTrackPointPage(
+async function listTrackPointPage(
   executor: SqlExecutor,
   walkId: string,
   afterId = 0,
