@@ -65,7 +65,12 @@ captureNote(
   'Sunflower Florist',
   'No shade on',
 );
-captureNote('routes-about-the-same', 'empty', 'Abbey Row', 'about the same');
+captureNote(
+  'routes-about-the-same',
+  'empty',
+  'Old Stone Bridge',
+  'about the same',
+);
 captureNote('routes-one', 'empty', 'Lantern Row', 'just one route');
 captureNote('routes-two', 'empty', 'Cypress Street', 'just two routes');
 

@@ -23,4 +23,6 @@ export async function openShop(
   await openIsland(page, ...scenarios);
   await getButton(page, 'Plant shop').tap();
   await expect(getButton(page, 'Clover, 5 rays')).toBeVisible();
+  // Waits out the double-tap guard, because Playwright scrolls the grid on each blocked tap.
+  await page.getByRole('heading', { name: 'Plant shop' }).hover();
 }
