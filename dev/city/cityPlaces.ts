@@ -5,6 +5,7 @@ import {
   type PlaceMatch,
 } from '../../src/lib/search/placeMatch';
 import type { City } from './city';
+import { getElementPoints } from './getElementPoints';
 
 /** The tag keys that make a named element searchable, most specific first. */
 const PLACE_KEYS = [
@@ -18,17 +19,6 @@ const PLACE_KEYS = [
   'highway',
   'building',
 ];
-
-function getPoints(element: OsmElement): OsmPoint[] {
-  switch (element.type) {
-    case 'node':
-      return [element];
-    case 'way':
-      return element.geometry;
-    case 'relation':
-      return element.members.flatMap(member => member.geometry ?? []);
-  }
-}
 
 /** Returns a vertex of a street, and the middle of anything else. */
 function getPosition(points: OsmPoint[], tags: OsmTags): LatLon {
@@ -44,7 +34,7 @@ function toPlaces(element: OsmElement, cityName: string): PlaceMatch[] {
   const { tags = {} } = element;
   const { name, 'addr:street': street, 'addr:housenumber': number } = tags;
   const key = PLACE_KEYS.find(placeKey => tags[placeKey]);
-  const points = getPoints(element);
+  const points = getElementPoints(element);
   if (points.length === 0 || !(name || street)) {
     return [];
   }

@@ -1,18 +1,12 @@
 import Flatbush from 'flatbush';
 import type { BoundingBox } from '../../src/lib/geo/coordinates';
-import type { OsmElement, OsmPoint } from '../../src/lib/osm/elements';
-
-function getPoints(element: OsmElement): OsmPoint[] {
-  if (element.type === 'relation') {
-    return element.members.flatMap(member => member.geometry ?? []);
-  }
-  return element.type === 'way' ? element.geometry : [element];
-}
+import type { OsmElement } from '../../src/lib/osm/elements';
+import { getElementPoints } from './getElementPoints';
 
 function buildIndex(elements: readonly OsmElement[]): Flatbush {
   const index = new Flatbush(elements.length);
   elements.forEach(element => {
-    const points = getPoints(element);
+    const points = getElementPoints(element);
     const lats = points.map(point => point.lat);
     const lons = points.map(point => point.lon);
     index.add(

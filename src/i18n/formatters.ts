@@ -1,8 +1,7 @@
+import { METERS_PER_FOOT, METERS_PER_MILE } from '../lib/geo/lengthUnits';
 import type { UnitSystem } from '../lib/settings/settings';
 import { i18n } from './i18n';
 
-const METERS_PER_FOOT = 0.3048;
-const METERS_PER_MILE = 1609.344;
 const MAX_FEET_SHOWN = 1000;
 
 export interface Measurement {

@@ -1,10 +1,9 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '../components/common/AppText';
-import { Notice } from '../components/common/Notice';
+import { SaveFailureNotice } from '../components/common/SaveFailureNotice';
 import { ScreenHeader } from '../components/common/ScreenHeader';
 import { RestoreRow } from '../components/premium/RestoreRow';
 import { DeletionRow } from '../components/settings/DeletionRow';
@@ -32,10 +31,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
     <>
       <ScreenHeader title={t('settings.title')} />
       {hasSaveFailed && (
-        <Notice
-          icon={CircleAlert}
-          tone="error"
-          title={t('common.saveFailed')}
+        <SaveFailureNotice
           onDismiss={dismissSaveFailure}
           style={styles.notice}
         />

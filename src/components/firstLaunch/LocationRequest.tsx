@@ -9,7 +9,7 @@ import { createStylesHook, useTheme } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { SaveFailureNotice } from '../search/SaveFailureNotice';
+import { SaveFailureNotice } from '../common/SaveFailureNotice';
 import { SceneFrame } from './SceneFrame';
 import { ScenePage } from './ScenePage';
 import { SCENE_SIZE } from './sceneParts';

@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Move from 'lucide-react-native/icons/move';
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -6,6 +5,7 @@ import type { Plant } from '../../lib/island/plant';
 import { Button } from '../common/Button';
 import { Dialog } from '../common/Dialog';
 import { Notice } from '../common/Notice';
+import { SaveFailureNotice } from '../common/SaveFailureNotice';
 import { PlantDetailsCard } from './PlantDetailsCard';
 import type { PlantSelection } from './usePlantSelection';
 
@@ -40,14 +40,7 @@ export function SelectionPanel({ plant, selection, nowMs, isCompact }: Props) {
   }
   return (
     <>
-      {selection.hasSaveFailed && (
-        <Notice
-          isFloating
-          tone="error"
-          icon={CircleAlert}
-          title={t('common.saveFailed')}
-        />
-      )}
+      {selection.hasSaveFailed && <SaveFailureNotice isFloating />}
       <PlantDetailsCard
         plant={plant}
         nowMs={nowMs}

@@ -21,7 +21,7 @@ import type { PlaceQuery } from '../../services/Geocoder';
 import { spacing } from '../../styles/tokens';
 import { IconButton } from '../common/IconButton';
 import { Notice } from '../common/Notice';
-import { SaveFailureNotice } from './SaveFailureNotice';
+import { SaveFailureNotice } from '../common/SaveFailureNotice';
 import { SearchField } from './SearchField';
 import { SearchResults } from './SearchResults';
 

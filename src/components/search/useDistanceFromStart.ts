@@ -7,12 +7,8 @@ import { getDistanceM, type LatLon } from '../../lib/geo/coordinates';
  * undefined without one. The start is read once, so GPS jitter changes no row.
  */
 export function useDistanceFromStart() {
-  const { location, routePlanner } = useControllers();
-  const [origin] = useState((): LatLon | null => {
-    const { fix } = location.store.getState();
-    const { start } = routePlanner.store.getState();
-    return start?.position ?? (fix && [fix.lat, fix.lon]);
-  });
+  const { routePlanner } = useControllers();
+  const [origin] = useState(routePlanner.getOrigin);
   return (position: LatLon) =>
     origin === null ? undefined : getDistanceM(origin, position);
 }

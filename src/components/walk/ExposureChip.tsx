@@ -22,7 +22,7 @@ interface Props {
   guidance: Guidance;
 }
 
-function getContent(
+function getChipContent(
   { point, guidance }: Props,
   isSkyOvercast: boolean,
   units: UnitSystem,
@@ -51,7 +51,7 @@ export function ExposureChip(props: Props) {
   const isSkyOvercast = useStore(currentWeather.store, state =>
     isOvercast(state.snapshot),
   );
-  const { Icon, text } = getContent(props, isSkyOvercast, useUnits());
+  const { Icon, text } = getChipContent(props, isSkyOvercast, useUnits());
   const { fill, onFill } = GOAL_APPEARANCE[props.point.inSun ? 'sun' : 'shade'];
   return (
     <View style={[styles.chip, { backgroundColor: colors[fill] }]}>

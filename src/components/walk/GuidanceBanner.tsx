@@ -50,7 +50,10 @@ function formatSide(guidance: Guidance) {
     : formatStepSide(currentStep);
 }
 
-function getContent({ guidance, destination }: ActiveWalk, units: UnitSystem) {
+function getBannerContent(
+  { guidance, destination }: ActiveWalk,
+  units: UnitSystem,
+) {
   switch (guidance.status) {
     case 'arrived':
       return {
@@ -89,7 +92,7 @@ function formatTurnAnnouncement(guidance: Guidance): string {
 function BannerCard({ walk, isCompact }: Props) {
   const { colors } = useTheme();
   const styles = useStyles();
-  const { Icon, title, body, side } = getContent(walk, useUnits());
+  const { Icon, title, body, side } = getBannerContent(walk, useUnits());
   const isOnRoute = walk.guidance.status === 'onRoute';
   useAnnouncement(isOnRoute ? formatTurnAnnouncement(walk.guidance) : title);
   const variants = isCompact

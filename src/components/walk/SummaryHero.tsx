@@ -26,7 +26,7 @@ function getCharacter(walk: Walk) {
   return shadeSeconds > sunSeconds ? 'shade' : 'plain';
 }
 
-function getMood({ raysEarned, goal }: Walk): Mood {
+function getSummaryMood({ raysEarned, goal }: Walk): Mood {
   if (raysEarned === 0) {
     return 'calm';
   }
@@ -72,7 +72,7 @@ export function SummaryHero({ walk, size }: { walk: Walk; size: number }) {
         <View>
           <PetPortrait
             petType={petType}
-            mood={getMood(walk)}
+            mood={getSummaryMood(walk)}
             size={size * PET_SHARE_OF_HALO}
           />
         </View>

@@ -22,7 +22,11 @@ function PromptNotice(props: ComponentProps<typeof Notice>) {
   return <Notice {...props} isFloating style={styles.notice} />;
 }
 
-function SaveFailureNotice({ failure }: { failure: 'endFailed' | 'unsaved' }) {
+function WalkWriteFailureNotice({
+  failure,
+}: {
+  failure: 'endFailed' | 'unsaved';
+}) {
   const { t } = useTranslation();
   const { walkTracker } = useControllers();
   return (
@@ -115,7 +119,7 @@ export function WalkPrompt({ prompt }: { prompt: Prompt }) {
   switch (prompt.kind) {
     case 'endFailed':
     case 'unsaved':
-      return <SaveFailureNotice failure={prompt.kind} />;
+      return <WalkWriteFailureNotice failure={prompt.kind} />;
     case 'paused':
       return <PausedNotice pausedMs={prompt.pausedMs} />;
     case 'offRoute':

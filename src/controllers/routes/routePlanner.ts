@@ -38,6 +38,7 @@ export function createRoutePlanner(dependencies: Dependencies) {
   let request: AbortController | null = null;
   let searchedAt = 0;
 
+  /** Returns where a plan starts: the picked start, else the latest fix, else null. */
   function getOrigin(): LatLon | null {
     const { fix } = location.store.getState();
     return store.getState().start?.position ?? (fix && getFixPosition(fix));
@@ -165,6 +166,7 @@ export function createRoutePlanner(dependencies: Dependencies) {
 
   return {
     store,
+    getOrigin,
     planTo: (destination: Place) => planTo(destination),
     /** `defaultName` stands until the nearest street is known, or if there is none. */
     dropPin: (position: LatLon, defaultName: string) =>

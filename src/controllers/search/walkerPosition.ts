@@ -1,4 +1,5 @@
 import type { LatLon } from '../../lib/geo/coordinates';
+import { getFixPosition } from '../../lib/walk/locationFix';
 import type { LocationController } from '../core/locationController';
 import type { SettingsController } from '../core/settingsController';
 
@@ -14,5 +15,5 @@ export function getWalkerPosition({
 }: PositionSources): LatLon | null {
   const { fix } = location.store.getState();
   const { city } = settings.store.getState();
-  return fix ? [fix.lat, fix.lon] : city?.position ?? null;
+  return fix ? getFixPosition(fix) : city?.position ?? null;
 }

@@ -1,10 +1,10 @@
+import { METERS_PER_FOOT } from '../geo/lengthUnits';
 import type { OsmTags } from './elements';
 
 export const DEFAULT_BUILDING_HEIGHT_M = 9;
 const LEVEL_HEIGHT_M = 3;
 /** No building is this tall, so a larger value is a typing error. */
 const MAX_PLAUSIBLE_HEIGHT_M = 1000;
-const METERS_PER_FOOT = 0.3048;
 const INCHES_PER_FOOT = 12;
 
 const NUMBER = '(\\d+(?:\\.\\d*)?|\\.\\d+)';
